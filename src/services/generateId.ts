@@ -1,0 +1,7 @@
+// Installs `crypto.getRandomValues`, which uuid calls and Hermes lacks.
+import 'react-native-get-random-values';
+import { v4 as generateUuid } from 'uuid';
+
+export function generateId(): string {
+  return generateUuid();
+}
