@@ -1,0 +1,132 @@
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import * as v from 'valibot';
+import {
+  GUIDE_AUTHORITIES,
+  GUIDE_CATEGORIES,
+  MYSTERY_SETS,
+} from '../../common/guides';
+import { LIFE_STAGES } from '../../common/models';
+import { GUIDES } from '.';
+
+const TextSchema = v.pipe(
+  v.string(),
+  v.regex(/^\S+( \S+)*$/, 'text must be non-empty, trimmed and single-spaced'),
+  v.regex(
+    /^[^'"!—*_#`[\]<>]*$/,
+    'text must not contain straight quotes, exclamation marks, em dashes or markup',
+  ),
+);
+
+/** Keys must be unique so that a screen can use them as React keys. */
+function createListSchema(itemSchema, getKey = item => item) {
+  return v.pipe(
+    v.array(itemSchema),
+    v.nonEmpty(),
+    v.check(
+      items => new Set(items.map(getKey)).size === items.length,
+      'list keys must be unique',
+    ),
+  );
+}
+
+const StagesSchema = createListSchema(v.picklist(LIFE_STAGES));
+const restrictionEntries = {
+  stages: v.optional(StagesSchema),
+  requiresChildren: v.optional(v.boolean()),
+};
+
+const PrayerSchema = v.strictObject({
+  title: TextSchema,
+  text: TextSchema,
+  attribution: TextSchema,
+});
+
+const SectionSchema = v.pipe(
+  v.strictObject({
+    ...restrictionEntries,
+    heading: TextSchema,
+    authority: v.optional(v.picklist(GUIDE_AUTHORITIES)),
+    body: v.optional(TextSchema),
+    steps: v.optional(createListSchema(TextSchema)),
+    items: v.optional(createListSchema(TextSchema)),
+    prayers: v.optional(createListSchema(PrayerSchema, prayer => prayer.title)),
+    mysterySet: v.optional(v.picklist(MYSTERY_SETS)),
+  }),
+  v.check(
+    ({ body, steps, items, prayers }) =>
+      Boolean(body ?? steps ?? items ?? prayers),
+    'section must have body, steps, items or prayers',
+  ),
+);
+
+const SourceSchema = v.strictObject({
+  ...restrictionEntries,
+  title: TextSchema,
+  reference: TextSchema,
+});
+
+const GuideSchema = v.strictObject({
+  id: v.pipe(v.string(), v.slug()),
+  title: TextSchema,
+  summary: TextSchema,
+  icon: v.string(),
+  category: v.picklist(GUIDE_CATEGORIES),
+  stages: StagesSchema,
+  requiresChildren: v.boolean(),
+  isSafety: v.boolean(),
+  sections: createListSchema(SectionSchema, section => section.heading),
+  sources: createListSchema(SourceSchema, source => source.title),
+});
+
+function listPrayers(guide) {
+  return guide.sections.flatMap(section => section.prayers ?? []);
+}
+
+describe.each(GUIDES)('guide $id', guide => {
+  it('matches the schema', () => {
+    const { issues = [] } = v.safeParse(GuideSchema, guide);
+    expect(
+      issues.map(issue => `${v.getDotPath(issue)}: ${issue.message}`),
+    ).toEqual([]);
+  });
+
+  it('names an icon in the glyph map', () => {
+    expect(glyphMap[guide.icon]).toEqual(expect.any(Number));
+  });
+});
+
+it('uses one text and attribution for a prayer that several guides quote', () => {
+  const prayers = GUIDES.flatMap(listPrayers);
+  const firstOccurrences = prayers.map(({ title }) =>
+    prayers.find(prayer => prayer.title === title),
+  );
+  expect(prayers).toEqual(firstOccurrences);
+});
+
+it('marks the smoke alarm and emergency guides as safety guides', () => {
+  expect(GUIDES.filter(guide => guide.isSafety).map(guide => guide.id)).toEqual(
+    ['smoke-alarms', 'first-three-minutes'],
+  );
+});
+
+describe('the Rosary guide', () => {
+  const rosary = GUIDES.find(guide => guide.id === 'rosary');
+
+  it('contains every prayer of the Rosary', () => {
+    expect(listPrayers(rosary).map(prayer => prayer.title)).toEqual([
+      'Sign of the Cross',
+      'Apostles’ Creed',
+      'Our Father',
+      'Hail Mary',
+      'Glory Be',
+      'Hail, Holy Queen',
+    ]);
+  });
+
+  it.each(MYSTERY_SETS)('has one section of five %s mysteries', mysterySet => {
+    const sections = rosary.sections.filter(
+      section => section.mysterySet === mysterySet,
+    );
+    expect(sections.map(section => section.steps.length)).toEqual([5]);
+  });
+});
