@@ -1,0 +1,116 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { ICON_FILES } from '../../scripts/icons/iconFiles';
+import {
+  ANDROID_MAIN_DIRECTORY,
+  IOS_APP_DIRECTORY,
+  readAssetContents,
+  readBuildPhasePaths,
+  readGradleValues,
+  readPlist,
+  readXmlElements,
+} from './projectFiles';
+
+const PNG_COLOR_TYPE_RGB = 2;
+
+function readPngHeader(path) {
+  const bytes = readFileSync(path);
+  return {
+    width: bytes.readUInt32BE(16),
+    height: bytes.readUInt32BE(20),
+    colorType: bytes[25],
+  };
+}
+
+function listVisibleFileNames(directory) {
+  return readdirSync(directory).filter(name => !name.startsWith('.'));
+}
+
+describe('fonts', () => {
+  const fontFileNames = listVisibleFileNames('assets/fonts');
+
+  it('are registered in Info.plist, with the icon font', () => {
+    expect(readPlist('Info.plist').UIAppFonts).toEqual([
+      ...fontFileNames,
+      ...listVisibleFileNames(
+        'node_modules/@react-native-vector-icons/material-design-icons/fonts',
+      ),
+    ]);
+  });
+
+  it.each(fontFileNames)('include %s in the iOS bundle', fileName => {
+    expect(readBuildPhasePaths('PBXResourcesBuildPhase')).toContain(
+      `../assets/fonts/${fileName}`,
+    );
+  });
+
+  it('are packaged by Gradle from assets/', () => {
+    expect(readGradleValues('assets.srcDirs')).toEqual(['+= ["../../assets"]']);
+  });
+
+  it('share assets/ only with their licenses, because Gradle packages all of it', () => {
+    expect(listVisibleFileNames('assets')).toEqual(['fonts', 'licenses']);
+  });
+});
+
+describe('icons', () => {
+  it.each(ICON_FILES)('include $path', ({ path, pixelSize }) => {
+    expect(readPngHeader(path)).toMatchObject({
+      width: pixelSize,
+      height: pixelSize,
+    });
+  });
+
+  it.each(readAssetContents('AppIcon.appiconset').images)(
+    'fill the $idiom $size $scale slot without alpha',
+    ({ filename, size, scale }) => {
+      expect(
+        readPngHeader(
+          `${IOS_APP_DIRECTORY}/Images.xcassets/AppIcon.appiconset/${filename}`,
+        ),
+      ).toMatchObject({
+        width: parseFloat(size) * parseFloat(scale),
+        colorType: PNG_COLOR_TYPE_RGB,
+      });
+    },
+  );
+
+  it.each(['background', 'foreground', 'monochrome'])(
+    'have an adaptive %s layer',
+    layer => {
+      expect(
+        readXmlElements(
+          `${ANDROID_MAIN_DIRECTORY}/res/mipmap-anydpi-v26/ic_launcher.xml`,
+          layer,
+        ),
+      ).toHaveLength(1);
+    },
+  );
+});
+
+describe('the launch background', () => {
+  it.each([
+    ['values', '#F4F5F9'],
+    ['values-night', '#0B0C0F'],
+  ])('in Android %s is %s', (directory, color) => {
+    expect(
+      readXmlElements(
+        `${ANDROID_MAIN_DIRECTORY}/res/${directory}/colors.xml`,
+        'color',
+      ),
+    ).toContainEqual(
+      expect.objectContaining({ name: 'background', text: color }),
+    );
+  });
+
+  it('has a light and a dark color on iOS', () => {
+    expect(readAssetContents('LaunchBackground.colorset').colors).toMatchObject(
+      [
+        { color: { components: { red: '0xF4', green: '0xF5', blue: '0xF9' } } },
+        {
+          appearances: [{ value: 'dark' }],
+          color: { components: { red: '0x0B', green: '0x0C', blue: '0x0F' } },
+        },
+      ],
+    );
+  });
+});
