@@ -30,12 +30,24 @@ export const LITURGICAL_COLORS = [
 ] as const;
 export type LiturgicalColor = (typeof LITURGICAL_COLORS)[number];
 
-export type Rank =
-  'triduum' | 'solemnity' | 'sunday' | 'feast' | 'memorial' | 'weekday';
+export const RANKS = [
+  'triduum',
+  'solemnity',
+  'sunday',
+  'feast',
+  'memorial',
+  'weekday',
+] as const;
+export type Rank = (typeof RANKS)[number];
 
 export type SundayCycle = 'A' | 'B' | 'C';
 
-export type PenanceType = 'fastAndAbstinence' | 'abstinence' | 'fridayPenance';
+export const PENANCE_TYPES = [
+  'fastAndAbstinence',
+  'abstinence',
+  'fridayPenance',
+] as const;
+export type PenanceType = (typeof PENANCE_TYPES)[number];
 
 export interface Celebration {
   id: string;
