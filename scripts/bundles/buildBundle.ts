@@ -29,6 +29,7 @@ export function buildBundle(platform: string): Bundle {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${outputDirectory}`,
   ]);
   runCommand(HERMESC_PATH, [
     '-emit-binary',

@@ -3,6 +3,7 @@ import {
   readBuildPhasePaths,
   readPlist,
   readXcodeObjects,
+  readXcodeSetting,
   readXmlElements,
 } from './projectFiles';
 
@@ -32,6 +33,12 @@ describe('the Xcode project', () => {
     expect(readBuildPhasePaths('PBXResourcesBuildPhase')).toContain(
       `DailyRuleJournal/${fileName}`,
     );
+  });
+
+  it('emits a release source map, which removes debug information from the bytecode', () => {
+    expect(Object.keys(readXcodeSetting('SOURCEMAP_FILE'))).toEqual([
+      'Release',
+    ]);
   });
 
   it('has every target that the scheme references', () => {
