@@ -71,12 +71,7 @@ interface WeekdayRule {
 
 export type MovableRule = AnchorRule | WeekdayRule;
 
-type FeastDate =
-  | { month: number; day: number; movableRule?: undefined }
-  | { movableRule: MovableRule };
-
-/** Any named entry of the calendar, from the Triduum to an optional memorial. */
-export type Feast = FeastDate & {
+interface FeastFields {
   id: string;
   name: string;
   /** Displayed instead of a long `name`. */
@@ -90,11 +85,25 @@ export type Feast = FeastDate & {
   textKey?: string;
   /** When outranked, the solemnity moves to the next free date instead of the nearest. */
   isTransferredForward?: boolean;
-  /** Absent in the general calendar. In these regions the entry replaces a general entry with the same `id`. */
+  /** The regions of a national entry. Absent on an entry of the general calendar. */
   regions?: CalendarRegion[];
+  /** The regions where a national entry replaces this general entry. */
+  excludedRegions?: CalendarRegion[];
   firstYear?: number;
   lastYear?: number;
-};
+}
+
+export interface FixedFeast extends FeastFields {
+  month: number;
+  day: number;
+}
+
+interface MovableFeast extends FeastFields {
+  movableRule: MovableRule;
+}
+
+/** Any named entry of the calendar, from the Triduum to an optional memorial. */
+export type Feast = FixedFeast | MovableFeast;
 
 export interface RegionRules {
   /** The ISO 3166-1 alpha-2 codes of the countries where the region is the default. */

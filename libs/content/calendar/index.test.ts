@@ -7,7 +7,9 @@ import {
   RANKS,
 } from '../../common/liturgy';
 import { createLocalDate, getDateParts } from '../../core/date/localDate';
-import { FEASTS, NATIONAL_FEASTS, REGION_RULES } from '.';
+import { getCalendarYear } from '../../core/liturgy/calendarYear';
+import { isInCalendar } from '../../core/liturgy/schedule';
+import { FEASTS, FEASTS_BY_MONTH, FIXED_SOLEMNITIES, REGION_RULES } from '.';
 
 const MAX_TITLE_LENGTH = 44;
 const COMMON_YEAR = 2027;
@@ -16,6 +18,10 @@ function createIntegerSchema(min, max) {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
+const regionsSchema = v.pipe(
+  v.array(v.picklist(CALENDAR_REGIONS)),
+  v.nonEmpty(),
+);
 const yearSchema = createIntegerSchema(1970, 9999);
 const monthDayEntries = {
   month: createIntegerSchema(1, 12),
@@ -50,9 +56,8 @@ const feastEntries = {
   color: v.optional(v.picklist(LITURGICAL_COLORS)),
   textKey: v.optional(v.string()),
   isTransferredForward: v.optional(v.literal(true)),
-  regions: v.optional(
-    v.pipe(v.array(v.picklist(CALENDAR_REGIONS)), v.nonEmpty()),
-  ),
+  regions: v.optional(regionsSchema),
+  excludedRegions: v.optional(regionsSchema),
   firstYear: v.optional(yearSchema),
   lastYear: v.optional(yearSchema),
 };
@@ -110,14 +115,31 @@ describe('feasts', () => {
     expect(messages).toEqual([]);
   });
 
-  it('have regions exactly when they are in nationalFeasts.json', () => {
-    expect(FEASTS.filter(feast => feast.regions)).toEqual(NATIONAL_FEASTS);
+  it('are in the file of their month', () => {
+    const misfiledFeasts = FEASTS_BY_MONTH.flatMap((feasts, index) =>
+      feasts.filter(feast => feast.month !== index + 1),
+    );
+
+    expect(misfiledFeasts).toEqual([]);
   });
 
-  it('have at most one current entry per id and region', () => {
-    const keys = FEASTS.filter(feast => !feast.lastYear).flatMap(
-      ({ id, regions = ['general'] }) =>
-        regions.map(region => `${region} ${id}`),
+  it('are in fixedSolemnities.json exactly when they are solemnities with a fixed date', () => {
+    expect(
+      FEASTS.filter(feast => feast.rank === 'solemnity' && !feast.movableRule),
+    ).toEqual(FIXED_SOLEMNITIES);
+  });
+
+  it.each(CALENDAR_REGIONS)('have one entry per id and year in %s', region => {
+    const changeYears = new Set(
+      FEASTS.flatMap(feast => [feast.firstYear, feast.lastYear]).filter(
+        Boolean,
+      ),
+    );
+
+    const keys = [...changeYears].flatMap(year =>
+      FEASTS.filter(feast =>
+        isInCalendar(feast, getCalendarYear(year, region)),
+      ).map(feast => `${year} ${feast.id}`),
     );
 
     expect(keys).toEqual([...new Set(keys)]);

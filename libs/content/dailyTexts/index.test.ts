@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { NATIONAL_FEASTS } from '../calendar';
+import { FEASTS } from '../calendar';
 import { DAILY_TEXTS } from '.';
 
 const MAX_SCRIPTURE_LENGTH = 150;
@@ -36,7 +36,9 @@ describe('daily texts', () => {
   });
 
   it('omit gospelRef only on Holy Saturday and national feasts', () => {
-    const nationalKeys = NATIONAL_FEASTS.map(feast => feast.textKey);
+    const nationalKeys = FEASTS.filter(feast => feast.regions).map(
+      feast => feast.textKey,
+    );
 
     const keys = DAILY_TEXTS.filter(
       ({ key, gospelRef }) => !gospelRef && !nationalKeys.includes(key),

@@ -1,5 +1,9 @@
 import type { Feast, MovableRule } from '../../common/calendarData';
-import { FEASTS, NATIONAL_FEASTS } from '../../content/calendar';
+import {
+  FEASTS_BY_MONTH,
+  FIXED_SOLEMNITIES,
+  MOVABLE_FEASTS,
+} from '../../content/calendar';
 import { DAYS_PER_WEEK } from '../date/localDate';
 import type { CalendarYear } from './calendarYear';
 import {
@@ -9,6 +13,9 @@ import {
   getWeekdayInYear,
   moveToAdjacentSunday,
 } from './dayOfYear';
+
+/** The entries whose date can depend on the year. They include everything that can outrank a solemnity. */
+const VARIABLE_FEASTS = [...MOVABLE_FEASTS, ...FIXED_SOLEMNITIES];
 
 function resolveMovableRule(
   rule: MovableRule,
@@ -30,49 +37,46 @@ export function getScheduledDay(
   feast: Feast,
   calendarYear: CalendarYear,
 ): DayOfYear {
-  if (feast.movableRule) {
+  if ('movableRule' in feast) {
     return resolveMovableRule(feast.movableRule, calendarYear);
   }
   const { year, rules } = calendarYear;
   const dayOfYear = getDayOfYear(year, feast.month, feast.day);
-  return feast.rank === 'solemnity' &&
-    rules.adjacentSundayFeastIds.includes(feast.id)
+  return rules.adjacentSundayFeastIds.includes(feast.id)
     ? moveToAdjacentSunday(year, dayOfYear)
     : dayOfYear;
 }
 
-/** Tests the year and region of `feast`, and that no national entry replaces it. */
 export function isInCalendar(
   feast: Feast,
-  calendarYear: CalendarYear,
+  { year, region }: CalendarYear,
 ): boolean {
-  const { year, region } = calendarYear;
-  const { firstYear = year, lastYear = year } = feast;
-  if (year < firstYear || year > lastYear) {
-    return false;
-  }
-  if (feast.regions) {
-    return feast.regions.includes(region);
-  }
-  return !NATIONAL_FEASTS.some(
-    nationalFeast =>
-      nationalFeast.id === feast.id &&
-      isInCalendar(nationalFeast, calendarYear),
+  const { firstYear = year, lastYear = year, regions, excludedRegions } = feast;
+  const isInRegion = regions
+    ? regions.includes(region)
+    : !excludedRegions?.includes(region);
+  return isInRegion && firstYear <= year && year <= lastYear;
+}
+
+export function listVariableFeasts(
+  dayOfYear: DayOfYear,
+  calendarYear: CalendarYear,
+): Feast[] {
+  return VARIABLE_FEASTS.filter(
+    feast =>
+      getScheduledDay(feast, calendarYear) === dayOfYear &&
+      isInCalendar(feast, calendarYear),
   );
 }
 
+/** Lists the entries on `dayOfYear`. A movable feast comes first, so it wins a tie in precedence. */
 export function listScheduledFeasts(
   dayOfYear: DayOfYear,
   calendarYear: CalendarYear,
-  candidates: readonly Feast[] = FEASTS,
 ): Feast[] {
   const { month, day } = getMonthDay(calendarYear.year, dayOfYear);
-  return candidates
-    .filter(feast =>
-      // Most entries never move, and comparing their fields is faster than computing their dates.
-      feast.movableRule || feast.rank === 'solemnity'
-        ? getScheduledDay(feast, calendarYear) === dayOfYear
-        : feast.day === day && feast.month === month,
-    )
-    .filter(feast => isInCalendar(feast, calendarYear));
+  const fixedFeasts = FEASTS_BY_MONTH[month - 1].filter(
+    feast => feast.day === day && isInCalendar(feast, calendarYear),
+  );
+  return listVariableFeasts(dayOfYear, calendarYear).concat(fixedFeasts);
 }

@@ -1,5 +1,5 @@
 import { type Feast, FeastId } from '../../common/calendarData';
-import { FEASTS } from '../../content/calendar';
+import { FIXED_SOLEMNITIES } from '../../content/calendar';
 import type { CalendarYear } from './calendarYear';
 import type { DayOfYear } from './dayOfYear';
 import {
@@ -7,20 +7,19 @@ import {
   getHighestPrecedence,
   isHigherPrecedence,
 } from './precedence';
-import { getScheduledDay, isInCalendar, listScheduledFeasts } from './schedule';
+import {
+  getScheduledDay,
+  isInCalendar,
+  listScheduledFeasts,
+  listVariableFeasts,
+} from './schedule';
 
 /** The longest transfer is the Annunciation's, from Palm Sunday to the Monday after the Easter octave. */
 const MAX_TRANSFER_DAYS = 15;
 
-/** Only a solemnity or an entry with an explicit `precedence` can outrank a solemnity. */
-const MAJOR_FEASTS = FEASTS.filter(
-  feast => feast.rank === 'solemnity' || feast.precedence,
-);
-const SOLEMNITIES = MAJOR_FEASTS.filter(feast => feast.rank === 'solemnity');
-
 function isOutranked(solemnity: Feast, calendarYear: CalendarYear): boolean {
   const dayOfYear = getScheduledDay(solemnity, calendarYear);
-  const feasts = listScheduledFeasts(dayOfYear, calendarYear, MAJOR_FEASTS);
+  const feasts = listVariableFeasts(dayOfYear, calendarYear);
   return isHigherPrecedence(
     getHighestPrecedence(feasts, dayOfYear, calendarYear),
     getFeastPrecedence(solemnity),
@@ -52,7 +51,7 @@ function listCandidateDays(
   // The Holy See's ruling for 2022 is applied to every year with the same collision.
   const isTransferredBackward =
     solemnity.id === FeastId.JohnTheBaptist &&
-    listScheduledFeasts(dayOfYear, calendarYear, SOLEMNITIES).some(
+    listVariableFeasts(dayOfYear, calendarYear).some(
       feast => feast.id === FeastId.SacredHeart,
     );
   if (isTransferredBackward) {
@@ -69,12 +68,13 @@ export function findTransferredSolemnity(
   dayOfYear: DayOfYear,
   calendarYear: CalendarYear,
 ): Feast | undefined {
-  const outrankedSolemnities = SOLEMNITIES.filter(
+  // No movable solemnity can be outranked.
+  const outrankedSolemnities = FIXED_SOLEMNITIES.filter(
     solemnity =>
       Math.abs(getScheduledDay(solemnity, calendarYear) - dayOfYear) <=
         MAX_TRANSFER_DAYS &&
-      isOutranked(solemnity, calendarYear) &&
-      isInCalendar(solemnity, calendarYear),
+      isInCalendar(solemnity, calendarYear) &&
+      isOutranked(solemnity, calendarYear),
   );
   const solemnitiesByDay = new Map<DayOfYear, Feast>();
   for (const solemnity of outrankedSolemnities) {
