@@ -34,6 +34,8 @@ export interface Action {
 
 export interface SuggestedCommitment extends CommitmentInput {
   stages: LifeStage[];
+  /** A father may be widowed or unmarried, so he sees it with "If you are married". */
+  requiresMarriage?: boolean;
   /** The guide that offers this commitment under "Add to my rule". */
   guideId?: string;
 }

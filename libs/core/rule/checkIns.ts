@@ -1,0 +1,64 @@
+import { ChangeRejectedError } from '../../common/changeRejectedError';
+import type { PeriodKey } from '../../common/dateTypes';
+import type { ChangeContext, CheckIn, UserData } from '../../common/models';
+import { getPeriodKey } from '../date/period';
+import { getActiveCommitment } from './commitments';
+import { EDITABLE_PERIOD_COUNT, listWindowPeriods } from './evidence';
+
+function invertCheckIn(
+  checkIns: CheckIn[],
+  commitmentId: string,
+  periodKey: PeriodKey,
+  context: ChangeContext,
+): CheckIn[] {
+  const updatedAt = context.timestamp;
+  const index = checkIns.findIndex(
+    checkIn =>
+      checkIn.periodKey === periodKey && checkIn.commitmentId === commitmentId,
+  );
+  const next = checkIns.slice();
+  if (index === -1) {
+    next.push({
+      id: context.generateId(),
+      commitmentId,
+      periodKey,
+      kept: true,
+      updatedAt,
+    });
+  } else {
+    next[index] = { ...next[index], kept: !next[index].kept, updatedAt };
+  }
+  return next;
+}
+
+/** Inverts the one check-in of a commitment and period. Only the current and previous periods are writable. */
+export function toggleCheckIn(
+  { commitments, checkins }: Pick<UserData, 'commitments' | 'checkins'>,
+  commitmentId: string,
+  periodKey: PeriodKey,
+  context: ChangeContext,
+): Partial<UserData> {
+  const commitment = getActiveCommitment(commitments, commitmentId);
+  const editableKeys = listWindowPeriods(commitment, context.today)
+    .slice(0, EDITABLE_PERIOD_COUNT)
+    .map(period => period.key);
+  if (!editableKeys.includes(periodKey)) {
+    throw new ChangeRejectedError(
+      'periodLocked',
+      `periodKey must be one of ${editableKeys.join(', ')}, received "${periodKey}"`,
+    );
+  }
+
+  const changes: Partial<UserData> = {
+    checkins: invertCheckIn(checkins, commitmentId, periodKey, context),
+  };
+  // After travel west the period can precede `startDate`, which moves back so that the check-in stays counted.
+  if (periodKey < getPeriodKey(commitment.frequency, commitment.startDate)) {
+    changes.commitments = commitments.map(other =>
+      other === commitment
+        ? { ...commitment, startDate: context.today }
+        : other,
+    );
+  }
+  return changes;
+}
