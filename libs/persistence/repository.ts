@@ -1,0 +1,138 @@
+import { ChangeRejectedError } from '../common/changeRejectedError';
+import type { CollectionKey, UserData } from '../common/models';
+import type { Clock, Storage } from '../common/services';
+import { readCollection } from './readCollection';
+import { COLLECTION_KEYS, SCHEMA_VERSION } from './schemas';
+
+export const CORRUPT_DATA_KEY_PREFIX = 'corruptData:';
+
+/** Raw values that failed validation, by their `corruptData:<key>:<timestamp>` storage key. */
+export type CorruptData = Record<string, string>;
+
+export interface StorageStatus {
+  /** Collections whose read rejected. */
+  unreadableKeys: CollectionKey[];
+  /** Collections that held unparseable JSON or an invalid record. */
+  damagedKeys: CollectionKey[];
+  hasNewerSchemaVersion: boolean;
+}
+
+export interface LoadResult {
+  data: UserData;
+  status: StorageStatus;
+}
+
+/** Reads and writes collections. Call it only from inside the write queue. */
+export interface Repository {
+  loadData(): Promise<LoadResult>;
+  /** Throws unless each of `keys` was read, and was written by a schema version that this app supports. */
+  assertLoaded(keys: CollectionKey[]): void;
+  /** Writes `changes` and `corruptData` in one transaction. */
+  writeChanges(
+    changes: Partial<UserData>,
+    corruptData?: CorruptData,
+  ): Promise<void>;
+  /** Returns the stored copies of damaged values, and the damaged values that no write has replaced yet. */
+  readCorruptData(): Promise<CorruptData>;
+  deleteAllData(): Promise<void>;
+}
+
+export function createRepository(storage: Storage, clock: Clock): Repository {
+  let unreadableKeys = COLLECTION_KEYS;
+  let hasNewerSchemaVersion = false;
+  let damagedValues: Array<{ key: CollectionKey; rawValue: string }> = [];
+
+  function copyDamagedValues(keys: CollectionKey[]): CorruptData {
+    const entries = damagedValues
+      .filter(({ key }) => keys.includes(key))
+      .map(({ key, rawValue }) => [
+        `${CORRUPT_DATA_KEY_PREFIX}${key}:${clock.getTimestamp()}`,
+        rawValue,
+      ]);
+    return Object.fromEntries(entries);
+  }
+
+  async function loadData(): Promise<LoadResult> {
+    const results = await Promise.all(
+      COLLECTION_KEYS.map(key => readCollection(storage, key)),
+    );
+    unreadableKeys = results
+      .filter(result => result.status === 'unreadable')
+      .map(result => result.key);
+    hasNewerSchemaVersion = results.some(
+      result => result.status === 'newerSchemaVersion',
+    );
+    damagedValues = results.filter(result => result.status === 'damaged');
+
+    const data: unknown = Object.fromEntries(
+      results.map(({ key, value }) => [key, value]),
+    );
+    const damagedKeys = damagedValues.map(({ key }) => key);
+    return {
+      data: data as UserData,
+      status: { unreadableKeys, damagedKeys, hasNewerSchemaVersion },
+    };
+  }
+
+  function assertLoaded(keys: CollectionKey[]): void {
+    if (hasNewerSchemaVersion) {
+      throw new ChangeRejectedError(
+        'newerSchemaVersion',
+        `stored schemaVersion is greater than ${SCHEMA_VERSION}`,
+      );
+    }
+    const unreadableKey = keys.find(key => unreadableKeys.includes(key));
+    if (unreadableKey) {
+      throw new ChangeRejectedError(
+        'collectionUnreadable',
+        `collection "${unreadableKey}" has not been read`,
+      );
+    }
+  }
+
+  async function writeChanges(
+    changes: Partial<UserData>,
+    corruptData: CorruptData = {},
+  ): Promise<void> {
+    const keys = COLLECTION_KEYS.filter(key => changes[key] !== undefined);
+    assertLoaded(keys);
+    const entries = Object.fromEntries(
+      keys.map(key => [key, JSON.stringify(changes[key])]),
+    );
+    await storage.multiSet({
+      ...corruptData,
+      ...copyDamagedValues(keys),
+      ...entries,
+    });
+    damagedValues = damagedValues.filter(({ key }) => !keys.includes(key));
+  }
+
+  async function readCorruptData(): Promise<CorruptData> {
+    const storedKeys = await storage.getAllKeys();
+    const corruptKeys = storedKeys.filter(key =>
+      key.startsWith(CORRUPT_DATA_KEY_PREFIX),
+    );
+    const entries = await Promise.all(
+      corruptKeys.map(async key => [key, (await storage.getItem(key)) ?? '']),
+    );
+    return {
+      ...Object.fromEntries(entries),
+      ...copyDamagedValues(COLLECTION_KEYS),
+    };
+  }
+
+  async function deleteAllData(): Promise<void> {
+    await storage.multiRemove(await storage.getAllKeys());
+    unreadableKeys = [];
+    hasNewerSchemaVersion = false;
+    damagedValues = [];
+  }
+
+  return {
+    loadData,
+    assertLoaded,
+    writeChanges,
+    readCorruptData,
+    deleteAllData,
+  };
+}
