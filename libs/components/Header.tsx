@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { createStylesHook, useTheme } from '../providers/ThemeProvider';
+import { CONTENT_COLUMN } from '../styles/layout';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+
+type HeaderProps = PropsWithChildren<{
+  title?: string;
+  hasLargeTitle?: boolean;
+  hasBackButton?: boolean;
+}>;
+
+/** The header of every screen. `children` are icon buttons, and Reset always follows them. */
+export function Header({
+  title,
+  hasLargeTitle = false,
+  hasBackButton = true,
+  children,
+}: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  function handleResetPress(): void {
+    Keyboard.dismiss();
+    navigation.navigate('Reset');
+  }
+
+  return (
+    <View style={styles.header}>
+      {hasBackButton && (
+        <IconButton
+          icon="chevron-left"
+          label={t('back')}
+          onPress={navigation.goBack}
+        />
+      )}
+      <View style={styles.title}>
+        {title !== undefined && (
+          <AppText
+            role="heading"
+            variant={hasLargeTitle && !isLargeText ? 'title' : 'heading'}
+            isScaleLimited
+            numberOfLines={2}
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
+      {children}
+      <Button
+        label={t('reset')}
+        icon="pause-circle-outline"
+        variant="inverse"
+        size="small"
+        isScaleLimited
+        onPress={handleResetPress}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ isCompact }) => ({
+  header: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: 4,
+    paddingBottom: isCompact ? 6 : 10,
+  },
+  title: { flex: 1, paddingLeft: 2 },
+}));

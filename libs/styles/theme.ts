@@ -1,0 +1,48 @@
+import type { LiturgicalColor } from '../common/liturgy';
+import {
+  ACCENT_COLORS,
+  applyOpacity,
+  type ColorScheme,
+  type Gradient,
+  LITURGICAL_GRADIENTS,
+  NEUTRAL_COLORS,
+} from './colors';
+import { COMPACT_TYPOGRAPHY, type Typography, TYPOGRAPHY } from './typography';
+
+export type ColorName =
+  keyof typeof NEUTRAL_COLORS.light | 'accent' | 'accentTint';
+
+export interface ThemeOptions {
+  colorScheme: ColorScheme;
+  liturgicalColor: LiturgicalColor;
+  /** True on a short screen, where type and spacing are tighter. */
+  isCompact: boolean;
+  /** True at a system font scale where side-by-side content must stack. */
+  isLargeText: boolean;
+}
+
+export interface Theme extends ThemeOptions {
+  colors: Record<ColorName, string>;
+  gradient: Gradient;
+  typography: Typography;
+}
+
+const ACCENT_TINT_OPACITY: Record<ColorScheme, number> = {
+  light: 0.1,
+  dark: 0.16,
+};
+
+export function createTheme(options: ThemeOptions): Theme {
+  const { colorScheme, liturgicalColor, isCompact } = options;
+  const accent = ACCENT_COLORS[liturgicalColor][colorScheme];
+  return {
+    ...options,
+    colors: {
+      ...NEUTRAL_COLORS[colorScheme],
+      accent,
+      accentTint: applyOpacity(accent, ACCENT_TINT_OPACITY[colorScheme]),
+    },
+    gradient: LITURGICAL_GRADIENTS[liturgicalColor],
+    typography: isCompact ? COMPACT_TYPOGRAPHY : TYPOGRAPHY,
+  };
+}
