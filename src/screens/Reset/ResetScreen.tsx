@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RootScreenProps } from '../../../libs/common/routes';
+import { AppText } from '../../../libs/components/AppText';
+import { Button } from '../../../libs/components/Button';
+import { GradientFill } from '../../../libs/components/GradientFill';
+import { Screen } from '../../../libs/components/Screen';
+import { ScrollContent } from '../../../libs/components/ScrollContent';
+import { ThemeProvider } from '../../../libs/providers/ThemeProvider';
+import { RESET_COLORS } from '../../../libs/styles/colors';
+import { BreathingGuide } from './BreathingGuide';
+import { ResetSteps } from './ResetSteps';
+import { BREATH_COUNT, useBreathing } from './useBreathing';
+
+export function ResetScreen({
+  navigation,
+}: RootScreenProps<'Reset'>): ReactNode {
+  const { t } = useTranslation(['reset', 'common']);
+  const { phase, breathNumber, restartBreathing } = useBreathing();
+
+  const header = (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant="overline"
+        color="mutedText"
+        isScaleLimited
+      >
+        {phase === 'finished'
+          ? t('finished')
+          : t('progress', { breathNumber, breathCount: BREATH_COUNT })}
+      </AppText>
+    </View>
+  );
+  const footer = (
+    <Button
+      label={t('common:done')}
+      variant="inverse"
+      onPress={navigation.goBack}
+    />
+  );
+  return (
+    <ThemeProvider preference="dark" liturgicalColor="white">
+      <Screen
+        background={<GradientFill gradient={RESET_COLORS.gradient} />}
+        header={header}
+        footer={footer}
+      >
+        <ScrollContent contentContainerStyle={styles.content}>
+          <BreathingGuide phase={phase} onRestart={restartBreathing} />
+          <AppText variant="largePrayer" style={styles.prayer}>
+            {t('prayer')}
+          </AppText>
+          <ResetSteps />
+        </ScrollContent>
+      </Screen>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', paddingTop: 14, paddingBottom: 8 },
+  content: { justifyContent: 'space-evenly', paddingBottom: 0 },
+  prayer: { textAlign: 'center' },
+});

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { Header } from '../../../libs/components/Header';
+import { Screen } from '../../../libs/components/Screen';
+
+export function ReviewScreen(): ReactNode {
+  return <Screen header={<Header title="Review" />} />;
+}
