@@ -1,0 +1,54 @@
+import type { Page } from '@playwright/test';
+import { pressControl } from '../fixtures';
+import type { ScreenState } from './screenState';
+
+async function chooseLifeStage(page: Page) {
+  await pressControl(page, 'button', 'Begin');
+  await pressControl(page, 'radio', /^Father/);
+}
+
+/** Walks from the first screen to the rule builder and checks the suggestions in `texts`. */
+export async function chooseRule(page: Page, texts: string[]) {
+  await chooseLifeStage(page);
+  await pressControl(page, 'button', 'Next');
+  for (const text of texts) {
+    await pressControl(page, 'checkbox', new RegExp(`^${text}`));
+  }
+}
+
+export const ONBOARDING_STATES: ScreenState[] = [
+  { name: 'onboarding-welcome' },
+  { name: 'onboarding-life-stage', prepare: chooseLifeStage },
+  {
+    name: 'onboarding-region',
+    prepare: async page => {
+      await chooseLifeStage(page);
+      await pressControl(page, 'button', /^United States/);
+    },
+  },
+  {
+    name: 'onboarding-rule',
+    prepare: page => chooseRule(page, ['Morning offering', 'Phone away']),
+  },
+  {
+    name: 'onboarding-rule-limit',
+    prepare: page =>
+      chooseRule(page, [
+        'Morning offering',
+        'Examen',
+        'Phone away',
+        'Pray the Rosary',
+        'Go to Confession',
+        'Review the budget',
+      ]),
+  },
+  {
+    name: 'onboarding-custom-error',
+    prepare: async page => {
+      await chooseRule(page, []);
+      await pressControl(page, 'button', 'Write your own');
+      await page.getByRole('textbox').fill('Go');
+      await pressControl(page, 'button', 'Add');
+    },
+  },
+];
