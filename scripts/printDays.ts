@@ -121,6 +121,13 @@ function formatDay(date: LocalDate, { region, lifeStage }: Options): string {
   });
 }
 
+// A consumer such as `head` closes the pipe before the last line.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    throw error;
+  }
+});
+
 const options = parseOptionsOrExit();
 for (const date of listDates(options.startDate, options.endDate)) {
   console.log(formatDay(date, options));
