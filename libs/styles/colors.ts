@@ -66,6 +66,15 @@ export const ACCENT_COLORS: Record<
   rose: { light: '#A23F65', dark: '#F2A3C0' },
 };
 
+/** For the small marks of the calendar, where the red and rose accents are too similar. */
+export const DAY_MARK_COLORS: typeof ACCENT_COLORS = {
+  green: { light: '#2B8059', dark: '#5FBF8F' },
+  violet: { light: '#62439B', dark: '#A385EA' },
+  red: { light: '#BC252D', dark: '#EE5A57' },
+  white: { light: '#B88E17', dark: '#F1DFA2' },
+  rose: { light: '#D9709A', dark: '#F5AFC9' },
+};
+
 /** Reset has one palette in both color schemes and on every day. */
 export const RESET_COLORS = {
   gradient: { start: '#1C2A45', end: '#0A0F1C', foreground: '#F3F3F6' },
