@@ -8,6 +8,8 @@ export type RejectionReason =
   | 'commitmentArchived'
   | 'periodLocked'
   | 'reviewNotDue'
+  | 'exportIncomplete'
+  | 'backupTooLarge'
   | 'collectionUnreadable'
   | 'newerSchemaVersion';
 

@@ -5,7 +5,7 @@ export const MAX_CHUNK_LENGTH = 500_000;
 
 /** The value stored under the key of a split value. It is not valid JSON, so no collection can equal it. */
 const MANIFEST_PATTERN = /^chunks:(\d{1,4})$/;
-const CHUNK_KEY_SEPARATOR = ':chunk:';
+export const CHUNK_KEY_SEPARATOR = ':chunk:';
 
 /** Invalid at any position of a JSON text, so a value with a missing chunk loads as damaged. */
 const MISSING_CHUNK_MARKER = '\n<missing chunk>\n';
