@@ -7,11 +7,13 @@ import {
   View,
 } from 'react-native';
 import type { LocalDate } from '../common/dateTypes';
-import { getPeriodKey } from '../core/date/period';
 import { formatDate } from '../localization/formatDate';
 import { CONTENT_COLUMN, SPACING } from '../styles/layout';
 import { ListCell } from './ListCell';
 import { SectionTitle } from './Section';
+
+/** The length of the date prefix that the items of one card share. */
+const GROUP_KEY_LENGTHS = { monthYear: 'YYYY-MM'.length, year: 'YYYY'.length };
 
 interface MonthListProps<Item> extends Omit<
   FlatListProps<Item>,
@@ -21,6 +23,8 @@ interface MonthListProps<Item> extends Omit<
   items: Item[];
   getDate: (item: Item) => LocalDate;
   renderRow: (item: Item) => ReactNode;
+  /** `year` makes one card per year, for items that are too sparse to fill a month. */
+  titleDateStyle?: 'monthYear' | 'year';
 }
 
 /** A virtualized list that shows one titled card per month. */
@@ -28,27 +32,28 @@ export function MonthList<Item>({
   items,
   getDate,
   renderRow,
+  titleDateStyle = 'monthYear',
   ...listProps
 }: MonthListProps<Item>): ReactNode {
-  function getMonthKey(index: number): string | undefined {
+  function getGroupKey(index: number): string | undefined {
     return index in items
-      ? getPeriodKey('monthly', getDate(items[index]))
+      ? getDate(items[index]).slice(0, GROUP_KEY_LENGTHS[titleDateStyle])
       : undefined;
   }
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
-    const monthKey = getMonthKey(index);
-    const isFirst = monthKey !== getMonthKey(index - 1);
+    const groupKey = getGroupKey(index);
+    const isFirst = groupKey !== getGroupKey(index - 1);
     return (
       <>
         {isFirst && (
           <View style={styles.monthTitle}>
-            <SectionTitle title={formatDate(getDate(item), 'monthYear')} />
+            <SectionTitle title={formatDate(getDate(item), titleDateStyle)} />
           </View>
         )}
         <ListCell
           isFirst={isFirst}
-          isLast={monthKey !== getMonthKey(index + 1)}
+          isLast={groupKey !== getGroupKey(index + 1)}
         >
           {renderRow(item)}
         </ListCell>

@@ -3,6 +3,7 @@ import type { LocalDate } from '../common/dateTypes';
 import { toNoonDate } from '../core/date/localDate';
 
 const DATE_PATTERNS = {
+  day: 'd',
   weekday: 'EEEE',
   weekdayDay: 'EEEE d',
   weekdayMonthDay: 'EEEE, MMMM d',
@@ -16,6 +17,7 @@ const DATE_PATTERNS = {
   shortWeekdayMonthDay: 'EEE, MMM d',
   shortMonthDay: 'MMM d',
   shortMonthDayYear: 'MMM d, y',
+  year: 'y',
 } as const;
 
 export type DateStyle = keyof typeof DATE_PATTERNS;

@@ -2,7 +2,7 @@ import type { LocalDate, PeriodKey } from '../../common/dateTypes';
 import type { CheckIn, Commitment, Frequency } from '../../common/models';
 import { listPeriods, type Period } from '../date/period';
 
-const WINDOW_PERIOD_COUNTS: Record<Frequency, number> = {
+export const WINDOW_PERIOD_COUNTS: Record<Frequency, number> = {
   daily: 7,
   weekly: 4,
   monthly: 3,
