@@ -14,7 +14,7 @@ export function getCommitmentTextLength(text: string): number {
   return getTextLength(normalizeCommitmentText(text));
 }
 
-function getComparisonKey(text: string): string {
+export function getComparisonKey(text: string): string {
   return normalizeCommitmentText(text).toLowerCase().replace(/’/g, "'");
 }
 
