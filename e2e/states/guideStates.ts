@@ -1,3 +1,89 @@
+import type { Page } from '@playwright/test';
+import { pressControl } from '../fixtures';
 import type { ScreenState } from './screenState';
 
-export const GUIDE_STATES: ScreenState[] = [];
+const scenario = 'few-weeks';
+
+function openGuidesTab(page: Page) {
+  return pressControl(page, 'tab', 'Guides');
+}
+
+export async function openGuide(page: Page, title: string) {
+  await openGuidesTab(page);
+  await pressControl(page, 'button', new RegExp(`^${title},`));
+}
+
+export async function selectSection(page: Page, heading: string) {
+  await pressControl(page, 'button', 'Contents');
+  await pressControl(page, 'button', heading);
+}
+
+export async function addExamenToRule(page: Page) {
+  await openGuide(page, 'The examen');
+  await pressControl(page, 'button', 'Add to my rule');
+}
+
+async function openGuideAtSources(page: Page, title: string) {
+  await openGuide(page, title);
+  await page.getByRole('heading', { name: 'Sources' }).scrollIntoViewIfNeeded();
+}
+
+export const GUIDE_STATES: ScreenState[] = [
+  {
+    name: 'guides-young-man',
+    query: { scenario, lifeStage: 'youngMan', date: '2025-03-05' },
+    prepare: openGuidesTab,
+  },
+  {
+    name: 'guides-husband',
+    query: { scenario, lifeStage: 'husband', date: '2025-03-19' },
+    prepare: openGuidesTab,
+  },
+  {
+    name: 'guides-father',
+    query: { scenario, date: '2025-07-17' },
+    prepare: openGuidesTab,
+  },
+  {
+    name: 'guides-safety',
+    query: { scenario, date: '2025-03-05' },
+    prepare: page => openGuide(page, 'Smoke alarms'),
+  },
+  {
+    name: 'guides-contents',
+    query: { scenario },
+    prepare: async page => {
+      await openGuide(page, 'The first three minutes');
+      await pressControl(page, 'button', 'Contents');
+    },
+  },
+  {
+    name: 'guides-rosary',
+    query: { scenario, date: '2025-03-19' },
+    prepare: page => openGuide(page, 'The Rosary'),
+  },
+  {
+    name: 'guides-prayers',
+    query: { scenario, date: '2025-12-14' },
+    prepare: async page => {
+      await openGuide(page, 'The Rosary');
+      await selectSection(page, 'The prayers');
+    },
+  },
+  {
+    name: 'guides-suggestion',
+    query: { scenario },
+    prepare: page => openGuideAtSources(page, 'Praying with your wife'),
+  },
+  { name: 'guides-added', query: { scenario }, prepare: addExamenToRule },
+  {
+    name: 'guides-rule-full',
+    query: { scenario: 'long-rule' },
+    prepare: addExamenToRule,
+  },
+  {
+    name: 'guides-save-failed',
+    query: { scenario: 'failing-storage' },
+    prepare: addExamenToRule,
+  },
+];

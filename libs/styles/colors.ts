@@ -55,6 +55,13 @@ export const SLATE_GRADIENT: Gradient = {
   foreground: WHITE,
 };
 
+/** Replaces the white liturgical gradient on a badge, whose pale corner would merge with the card. */
+export const GOLD_GRADIENT: Gradient = {
+  ...LITURGICAL_GRADIENTS.white,
+  start: '#F3E2AE',
+  end: '#D8B659',
+};
+
 export const ACCENT_COLORS: Record<
   LiturgicalColor,
   Record<ColorScheme, string>

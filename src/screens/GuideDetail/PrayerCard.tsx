@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { GuidePrayer } from '../../../libs/common/guides';
+import { AppText } from '../../../libs/components/AppText';
+import { Card } from '../../../libs/components/Card';
+import { FONTS } from '../../../libs/styles/typography';
+
+export function PrayerCard({ prayer }: { prayer: GuidePrayer }): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="overline" color="accent">
+        {prayer.title}
+      </AppText>
+      <AppText variant="verse" style={styles.text}>
+        {prayer.text}
+      </AppText>
+      <AppText variant="caption" color="mutedText">
+        {prayer.attribution}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin cancels the inset of the section, so the card is as wide as every other.
+  card: { gap: 8, marginHorizontal: -6 },
+  text: { fontFamily: FONTS.serifItalic, lineHeight: 26 },
+});
