@@ -1,8 +1,16 @@
-import type { Frequency } from '../common/models';
-import { addDays, DAYS_PER_WEEK } from '../core/date/localDate';
-import type { Period } from '../core/date/period';
+import type { LocalDate } from '../common/dateTypes';
+import type { Commitment, Frequency } from '../common/models';
+import { addDays, DAYS_PER_WEEK, getDateParts } from '../core/date/localDate';
+import { getPeriodKey, type Period } from '../core/date/period';
 import { formatDate } from './formatDate';
 import { i18n } from './i18n';
+
+const DATE_STYLES = {
+  short: { currentYear: 'shortMonthDay', otherYear: 'shortMonthDayYear' },
+  long: { currentYear: 'monthDay', otherYear: 'monthDayYear' },
+} as const;
+
+type DateLength = keyof typeof DATE_STYLES;
 
 /** Returns "Monday, July 14", "Jul 7 to Jul 13" or "July 2025". */
 export function formatPeriod(
@@ -20,4 +28,101 @@ export function formatPeriod(
     case 'monthly':
       return formatDate(startDate, 'monthYear');
   }
+}
+
+/** Names a period under a heading that has its month or year: "Monday 14", "Jul 7 to Jul 13" or "July". */
+export function formatHistoryPeriod(
+  frequency: Frequency,
+  period: Period,
+): string {
+  switch (frequency) {
+    case 'daily':
+      return formatDate(period.startDate, 'weekdayDay');
+    case 'weekly':
+      return formatPeriod(frequency, period);
+    case 'monthly':
+      return formatDate(period.startDate, 'month');
+  }
+}
+
+/** Returns "Today" for `periodIndex` 0 and "Yesterday" for 1, or their equivalents for weeks and months. */
+export function getEditablePeriodName(
+  frequency: Frequency,
+  periodIndex: number,
+): string {
+  return i18n.t(
+    `${periodIndex === 0 ? 'currentPeriod' : 'previousPeriod'}.${frequency}`,
+  );
+}
+
+/** Returns a label that fits a period cell. `periodIndex` is 0 for the current period. */
+export function getPeriodCellLabel(
+  frequency: Frequency,
+  { startDate }: Period,
+  periodIndex?: number,
+): string {
+  switch (frequency) {
+    case 'daily':
+      return periodIndex === 0
+        ? getEditablePeriodName(frequency, periodIndex)
+        : formatDate(startDate, 'shortWeekday');
+    case 'weekly':
+      return periodIndex === 0 || periodIndex === 1
+        ? getEditablePeriodName(frequency, periodIndex)
+        : formatDate(startDate, 'shortMonthDay');
+    case 'monthly':
+      return formatDate(startDate, 'month');
+  }
+}
+
+/** Includes the year only when it is not the year of `today`. */
+function formatDateWithOptionalYear(
+  date: LocalDate,
+  today: LocalDate,
+  length: DateLength,
+): string {
+  const isCurrentYear = getDateParts(date).year === getDateParts(today).year;
+  return formatDate(
+    date,
+    DATE_STYLES[length][isCurrentYear ? 'currentYear' : 'otherYear'],
+  );
+}
+
+/** Returns "Since Mar 5", or once it is archived "Mar 5 to Apr 20". */
+export function formatCommitmentDates(
+  { startDate, endDate }: Commitment,
+  today: LocalDate,
+  length: DateLength,
+): string {
+  const start = formatDateWithOptionalYear(startDate, today, length);
+  if (endDate === undefined) {
+    return i18n.t('rule:sinceDate', { date: start });
+  }
+  const end = formatDateWithOptionalYear(endDate, today, length);
+  return start === end ? start : i18n.t('dateRange', { start, end });
+}
+
+/** Returns "Daily · " followed by `detail`. */
+export function prefixFrequency(frequency: Frequency, detail: string): string {
+  return i18n.t('rule:frequencyAndDetail', {
+    frequency: i18n.t(`frequency.${frequency}`),
+    detail,
+  });
+}
+
+/** Returns "July 13", "July 7 to 13" or "June 30 to July 6". */
+export function formatDayRange(
+  startDate: LocalDate,
+  endDate: LocalDate,
+): string {
+  const start = formatDate(startDate, 'monthDay');
+  if (startDate === endDate) {
+    return start;
+  }
+  const isSameMonth =
+    getPeriodKey('monthly', startDate) === getPeriodKey('monthly', endDate);
+  return i18n.t('dateRange', {
+    start,
+    end: formatDate(endDate, isSameMonth ? 'day' : 'monthDay'),
+  });
 }

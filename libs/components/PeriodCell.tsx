@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStylesHook, useTheme } from '../providers/ThemeProvider';
+import { MIN_TARGET_SIZE, RADIUS } from '../styles/layout';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface PeriodCellProps {
+  label: string;
+  screenReaderLabel: string;
+  isKept: boolean;
+  /** Makes the cell an outlined checkbox. */
+  onToggle?: () => void;
+}
+
+function CellLabel({
+  label,
+  isKept,
+}: {
+  label: string;
+  isKept?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <AppText
+      variant="smallLabel"
+      color={isKept ? 'accent' : 'mutedText'}
+      isScaleLimited
+      style={styles.label}
+    >
+      {label}
+    </AppText>
+  );
+}
+
+export function PeriodCell({
+  label,
+  screenReaderLabel,
+  isKept,
+  onToggle,
+}: PeriodCellProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const style = [styles.cell, isKept ? styles.kept : styles.unchecked];
+  const uncheckedIcon = onToggle ? 'circle-outline' : 'circle-small';
+  const content = (
+    <>
+      <CellLabel label={label} isKept={isKept} />
+      <Icon
+        name={isKept ? 'check' : uncheckedIcon}
+        color={isKept ? colors.accent : colors.mutedText}
+        size={16}
+      />
+    </>
+  );
+
+  if (!onToggle) {
+    return (
+      <View accessible role="img" aria-label={screenReaderLabel} style={style}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={screenReaderLabel}
+      aria-checked={isKept}
+      onPress={onToggle}
+      style={[style, styles.editable]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+/** Reserves the position of a period that has not begun. Without `label` it is invisible. */
+export function UpcomingPeriodCell({ label }: { label?: string }): ReactNode {
+  const styles = useStyles();
+  const hasLabel = label !== undefined;
+  return (
+    <View aria-hidden style={[styles.cell, hasLabel && styles.upcoming]}>
+      {hasLabel && <CellLabel label={label} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: 48,
+    paddingVertical: 5,
+    borderRadius: RADIUS.input,
+  },
+  kept: { backgroundColor: colors.accentTint },
+  unchecked: { backgroundColor: colors.inputBackground },
+  editable: {
+    // The extra width fits "Today" at the limited font scale.
+    minWidth: MIN_TARGET_SIZE + 6,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+  },
+  upcoming: {
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.divider,
+  },
+  label: { textAlign: 'center' },
+}));

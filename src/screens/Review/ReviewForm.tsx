@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Commitment } from '../../../libs/common/models';
+import { PageHeading } from '../../../libs/components/PageHeading';
+import { Screen } from '../../../libs/components/Screen';
+import { getReviewStartDate } from '../../../libs/core/review/reviewStartDate';
+import { listEvidence } from '../../../libs/core/rule/evidence';
+import { formatDayRange } from '../../../libs/localization/periodLabels';
+import { useToday } from '../../../libs/providers/CurrentDateProvider';
+import { useToast } from '../../../libs/providers/ToastProvider';
+import { useSave } from '../../../libs/providers/useSave';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import { saveReview } from '../../../libs/redux/review';
+import { selectCheckIns } from '../../../libs/redux/rule';
+import { StorageNotices } from '../shared/StorageNotices';
+import { UnsavedRuleGuard } from '../shared/UnsavedRuleGuard';
+import { AdditionList } from './AdditionList';
+import { DecisionCard } from './DecisionCard';
+import { FormScrollContent } from './FormScrollContent';
+import { ReviewFooter } from './ReviewFooter';
+import {
+  createDefaultValues,
+  type ReviewValues,
+  toReviewInput,
+} from './reviewValues';
+
+interface ReviewFormProps {
+  header: ReactNode;
+  /** Read once, because saving changes the active commitments before the screen closes. */
+  initialCommitments: Commitment[];
+}
+
+export function ReviewForm({
+  header,
+  initialCommitments,
+}: ReviewFormProps): ReactNode {
+  const { t } = useTranslation('review');
+  const navigation = useNavigation();
+  const save = useSave();
+  const { showToast } = useToast();
+  const today = useToday();
+  const checkIns = useAppSelector(selectCheckIns);
+  const [commitments] = useState(initialCommitments);
+  const [isSaved, setIsSaved] = useState(false);
+  const evidenceList = useMemo(
+    () => listEvidence(commitments, checkIns, today),
+    [commitments, checkIns, today],
+  );
+  const { control, formState, handleSubmit } = useForm<ReviewValues>({
+    defaultValues: createDefaultValues(commitments),
+  });
+
+  // Navigation waits for the render in which the guard is disabled.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  async function handleSave(values: ReviewValues): Promise<void> {
+    if (await save(saveReview(toReviewInput(values)))) {
+      showToast({ message: t('saved') });
+      setIsSaved(true);
+    }
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <ReviewFooter control={control} onSave={handleSubmit(handleSave)} />
+      }
+    >
+      <FormScrollContent>
+        <StorageNotices />
+        <PageHeading
+          overline={formatDayRange(
+            getReviewStartDate(commitments, today),
+            today,
+          )}
+          title={t('heading')}
+        />
+        {evidenceList.map((evidence, index) => (
+          <DecisionCard
+            key={evidence.commitment.id}
+            control={control}
+            index={index}
+            evidence={evidence}
+          />
+        ))}
+        <AdditionList control={control} />
+      </FormScrollContent>
+      <UnsavedRuleGuard hasUnsavedChanges={formState.isDirty && !isSaved} />
+    </Screen>
+  );
+}
