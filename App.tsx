@@ -9,6 +9,7 @@ import type { Services } from './libs/common/services';
 import { i18n } from './libs/localization/i18n';
 import { CurrentDateProvider } from './libs/providers/CurrentDateProvider';
 import { DayThemeProvider } from './libs/providers/DayThemeProvider';
+import { DraftAutosave } from './libs/providers/DraftAutosave';
 import { ReduceMotionProvider } from './libs/providers/ReduceMotionProvider';
 import { ServicesProvider } from './libs/providers/ServicesProvider';
 import { StoreProvider } from './libs/providers/StoreProvider';
@@ -27,6 +28,7 @@ export function App({ services }: { services: Services }): ReactNode {
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StoreProvider>
+            <DraftAutosave />
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <CurrentDateProvider>
                 <DayThemeProvider>

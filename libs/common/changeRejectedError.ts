@@ -10,6 +10,10 @@ export type RejectionReason =
   | 'reviewNotDue'
   | 'exportIncomplete'
   | 'backupTooLarge'
+  | 'entryEmpty'
+  | 'entryTitleTooLong'
+  | 'lineEntryTooLong'
+  | 'longEntryTooLong'
   | 'collectionUnreadable'
   | 'newerSchemaVersion';
 

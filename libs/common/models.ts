@@ -79,15 +79,23 @@ export interface JournalEntry {
   updatedAt: Timestamp;
 }
 
-/** Unsaved journal text. Length limits do not apply to it. */
-export interface Draft {
-  id: string;
-  /** The date on which editing began. */
-  date: LocalDate;
-  kind: EntryKind;
+/** The fields of a journal entry that the user writes. */
+export interface EntryText {
   title: string;
   body: string;
 }
+
+/** Identifies the entry that a draft edits or will become. */
+export interface DraftTarget {
+  /** The id of a long entry, or `line:<date>` for a line entry. */
+  id: string;
+  /** The date of the entry. For a new entry, the date on which editing began. */
+  date: LocalDate;
+  kind: EntryKind;
+}
+
+/** Unsaved journal text. Length limits do not apply to it. */
+export type Draft = DraftTarget & EntryText;
 
 export interface Settings {
   schemaVersion: number;

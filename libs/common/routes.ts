@@ -1,9 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { LifeStage } from './models';
+import type { LocalDate } from './dateTypes';
+import type { EntryKind, EntryText, LifeStage } from './models';
 
 export type OnboardingParamList = {
   Welcome: undefined;
+  Restore: undefined;
   LifeStage: undefined;
   FirstRule: { lifeStage: LifeStage };
 };
@@ -26,9 +28,17 @@ export type RootStackParamList = {
   /** Without `commitmentId`, it adds a commitment. */
   CommitmentEditor: { commitmentId?: string };
   GuideDetail: { guideId: string };
-  JournalEditor: { draftId: string };
+  JournalEditor: {
+    draftId: string;
+    kind: EntryKind;
+    /** Omitted for a new entry, which takes the date of its first edit. */
+    date?: LocalDate;
+    prefill?: EntryText;
+  };
+  JournalSearch: undefined;
   Settings: undefined;
   Backup: undefined;
+  Restore: undefined;
   About: undefined;
   Reset: undefined;
 };

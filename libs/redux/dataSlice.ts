@@ -3,7 +3,10 @@ import type { CollectionKey, UserData } from '../common/models';
 import type { LoadResult } from '../persistence/repository';
 import { EMPTY_USER_DATA } from '../persistence/schemas';
 
-export const dataLoaded = createAction<LoadResult>('data/loaded');
+/** Replaces every collection. Journal text that is not written yet is dropped unless `keepsPendingDrafts` is set. */
+export const dataLoaded = createAction<
+  LoadResult & { keepsPendingDrafts?: boolean }
+>('data/loaded');
 
 /** Dispatched only after the write of its collections has succeeded. */
 export const changesCommitted = createAction<{ data: Partial<UserData> }>(

@@ -18,7 +18,7 @@ export function loadData(): AppThunk<StorageStatus> {
   return (dispatch, _getState, { repository, writeQueue }) =>
     writeQueue.enqueue(async () => {
       const result = await repository.loadData();
-      dispatch(dataLoaded(result));
+      dispatch(dataLoaded({ ...result, keepsPendingDrafts: true }));
       return result.status;
     });
 }

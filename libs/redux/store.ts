@@ -13,10 +13,12 @@ import { createChunkedStorage } from '../persistence/chunkedStorage';
 import { createRepository, type Repository } from '../persistence/repository';
 import { createWriteQueue, type WriteQueue } from '../persistence/writeQueue';
 import { dataReducer } from './dataSlice';
+import { pendingDraftsReducer } from './pendingDraftsSlice';
 import { storageReducer } from './storageSlice';
 
 export interface RootState {
   data: UserData;
+  pendingDrafts: ReturnType<typeof pendingDraftsReducer>;
   storage: ReturnType<typeof storageReducer>;
   /** The calendar region that applies until settings are stored. */
   deviceRegion: CalendarRegion;
@@ -54,6 +56,7 @@ export function createAppStore(services: Services): AppStore {
   return configureStore({
     reducer: {
       data: dataReducer,
+      pendingDrafts: pendingDraftsReducer,
       storage: storageReducer,
       deviceRegion: () => deviceRegion,
     },

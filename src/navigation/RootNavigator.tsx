@@ -16,12 +16,14 @@ import { CommitmentEditorScreen } from '../screens/CommitmentEditor/CommitmentEd
 import { CommitmentHistoryScreen } from '../screens/CommitmentHistory/CommitmentHistoryScreen';
 import { DataUnavailableScreen } from '../screens/DataUnavailable/DataUnavailableScreen';
 import { GuideDetailScreen } from '../screens/GuideDetail/GuideDetailScreen';
+import { JournalSearchScreen } from '../screens/Journal/JournalSearchScreen';
 import { JournalEditorScreen } from '../screens/JournalEditor/JournalEditorScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { ResetScreen } from '../screens/Reset/ResetScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { RuleBuilderScreen } from '../screens/RuleBuilder/RuleBuilderScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { RestoreScreen } from '../screens/shared/Restore/RestoreScreen';
 import { useStackOptions } from '../screens/shared/useStackOptions';
 import { TabNavigator } from './TabNavigator';
 
@@ -70,8 +72,13 @@ export function RootNavigator(): ReactNode {
               name="JournalEditor"
               component={JournalEditorScreen}
             />
+            <Stack.Screen
+              name="JournalSearch"
+              component={JournalSearchScreen}
+            />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Restore" component={RestoreScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </>
         )}

@@ -7,7 +7,10 @@ import { Button } from '../../../libs/components/Button';
 import { GradientFill } from '../../../libs/components/GradientFill';
 import { Screen } from '../../../libs/components/Screen';
 import { ScrollContent } from '../../../libs/components/ScrollContent';
+import { useServices } from '../../../libs/providers/ServicesProvider';
 import { ThemeProvider } from '../../../libs/providers/ThemeProvider';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import { selectProfileStatus } from '../../../libs/redux/profile';
 import { RESET_COLORS } from '../../../libs/styles/colors';
 import { BreathingGuide } from './BreathingGuide';
 import { ResetSteps } from './ResetSteps';
@@ -18,6 +21,18 @@ export function ResetScreen({
 }: RootScreenProps<'Reset'>): ReactNode {
   const { t } = useTranslation(['reset', 'common']);
   const { phase, breathNumber, restartBreathing } = useBreathing();
+  const { generateId } = useServices();
+  const hasProfile = useAppSelector(selectProfileStatus) === 'present';
+
+  // iOS presents a route that follows a modal as another modal, so the editor replaces this route.
+  // The new route and id leave an editor lower in the stack untouched.
+  function handleNotePress(): void {
+    navigation.replace('JournalEditor', {
+      draftId: generateId(),
+      kind: 'long',
+      prefill: { title: t('note.title'), body: t('note.body') },
+    });
+  }
 
   const header = (
     <View style={styles.header}>
@@ -34,11 +49,21 @@ export function ResetScreen({
     </View>
   );
   const footer = (
-    <Button
-      label={t('common:done')}
-      variant="inverse"
-      onPress={navigation.goBack}
-    />
+    <View style={styles.footer}>
+      <Button
+        label={t('common:done')}
+        variant="inverse"
+        onPress={navigation.goBack}
+      />
+      {hasProfile && (
+        <Button
+          label={t('note.action')}
+          variant="plain"
+          size="small"
+          onPress={handleNotePress}
+        />
+      )}
+    </View>
   );
   return (
     <ThemeProvider preference="dark" liturgicalColor="white">
@@ -62,5 +87,6 @@ export function ResetScreen({
 const styles = StyleSheet.create({
   header: { alignItems: 'center', paddingTop: 14, paddingBottom: 8 },
   content: { justifyContent: 'space-evenly', paddingBottom: 0 },
+  footer: { gap: 4 },
   prayer: { textAlign: 'center' },
 });
