@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { buildUserData } from '../test/builders';
 import { pressControl } from './fixtures';
 
 export async function pressButtons(
@@ -32,4 +33,15 @@ export function selectChoice(
     .getByRole('radiogroup', { name: commitmentText })
     .getByRole('radio', { name: choice })
     .click();
+}
+
+/** Fills the preview's storage before its first launch. A reload keeps what the app wrote. */
+export function storeUserData(page: Page, overrides = {}) {
+  return page.addInitScript(data => {
+    if (localStorage.length === 0) {
+      Object.entries(data).forEach(([key, value]) =>
+        localStorage.setItem(key, JSON.stringify(value)),
+      );
+    }
+  }, buildUserData(overrides));
 }

@@ -10,6 +10,7 @@ interface PeriodCellProps {
   label: string;
   screenReaderLabel: string;
   isKept: boolean;
+  isCurrent: boolean;
   /** Makes the cell an outlined checkbox. */
   onToggle?: () => void;
 }
@@ -38,11 +39,16 @@ export function PeriodCell({
   label,
   screenReaderLabel,
   isKept,
+  isCurrent,
   onToggle,
 }: PeriodCellProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  const style = [styles.cell, isKept ? styles.kept : styles.unchecked];
+  const style = [
+    styles.cell,
+    isKept ? styles.kept : styles.unchecked,
+    (isCurrent || onToggle) && styles.wide,
+  ];
   const uncheckedIcon = onToggle ? 'circle-outline' : 'circle-small';
   const content = (
     <>
@@ -75,13 +81,12 @@ export function PeriodCell({
   );
 }
 
-/** Reserves the position of a period that has not begun. Without `label` it is invisible. */
-export function UpcomingPeriodCell({ label }: { label?: string }): ReactNode {
+/** Reserves the position of a period that has not begun. */
+export function UpcomingPeriodCell({ label }: { label: string }): ReactNode {
   const styles = useStyles();
-  const hasLabel = label !== undefined;
   return (
-    <View aria-hidden style={[styles.cell, hasLabel && styles.upcoming]}>
-      {hasLabel && <CellLabel label={label} />}
+    <View aria-hidden style={[styles.cell, styles.upcoming]}>
+      <CellLabel label={label} />
     </View>
   );
 }
@@ -98,12 +103,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   kept: { backgroundColor: colors.accentTint },
   unchecked: { backgroundColor: colors.inputBackground },
-  editable: {
-    // The extra width fits "Today" at the limited font scale.
-    minWidth: MIN_TARGET_SIZE + 6,
-    borderWidth: 1.5,
-    borderColor: colors.accent,
-  },
+  // The extra width fits "Today" at the limited font scale.
+  wide: { minWidth: MIN_TARGET_SIZE + 6 },
+  editable: { borderWidth: 1.5, borderColor: colors.accent },
   upcoming: {
     borderWidth: 1.5,
     borderStyle: 'dashed',

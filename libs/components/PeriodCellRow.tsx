@@ -17,7 +17,7 @@ import { PeriodCell, UpcomingPeriodCell } from './PeriodCell';
 
 interface PeriodCellRowProps {
   evidence: Evidence;
-  /** Without it, the row is a read-only record that ends at the current period. */
+  /** Without it, the row is read-only. */
   onToggle?: (periodKey: PeriodKey) => void;
 }
 
@@ -45,6 +45,7 @@ export function PeriodCellRow({
         label={getPeriodCellLabel(frequency, period, index)}
         screenReaderLabel={labelParts.join(', ')}
         isKept={isKept}
+        isCurrent={index === 0}
         onToggle={isEditable ? () => onToggle(key) : undefined}
       />
     );
@@ -56,7 +57,7 @@ export function PeriodCellRow({
       {listUpcomingPeriods(evidence).map(period => (
         <UpcomingPeriodCell
           key={period.key}
-          label={onToggle && getPeriodCellLabel(frequency, period)}
+          label={getPeriodCellLabel(frequency, period)}
         />
       ))}
     </View>
