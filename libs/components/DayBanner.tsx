@@ -86,7 +86,7 @@ const useStyles = createStylesHook(({ isCompact }) => ({
     minHeight: isCompact ? 56 : 76,
     overflow: 'hidden',
     paddingHorizontal: SPACING.cardPadding,
-    paddingVertical: isCompact ? 9 : 14,
+    paddingVertical: isCompact ? 9 : 12,
   },
   mark: { position: 'absolute', top: -56, right: -58, opacity: 0.16 },
   titleRow: {

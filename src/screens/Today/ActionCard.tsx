@@ -46,7 +46,7 @@ export function ActionCard(): ReactNode {
       </View>
       {commitment && (
         <View style={styles.commitment}>
-          <AppText variant="action" color="accent">
+          <AppText variant="captionStrong" color="accent">
             {commitment.text}
           </AppText>
         </View>
@@ -57,7 +57,7 @@ export function ActionCard(): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colors, isCompact, isLargeText }) => ({
-  card: { gap: isCompact ? 4 : 8, paddingVertical: isCompact ? 10 : 15 },
+  card: { gap: isCompact ? 4 : 8, paddingVertical: isCompact ? 10 : 14 },
   row: isLargeText
     ? { gap: 10 }
     : { flexDirection: 'row', alignItems: 'center', gap: 10 },

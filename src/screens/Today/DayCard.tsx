@@ -17,6 +17,9 @@ import { createStylesHook } from '../../../libs/providers/ThemeProvider';
 import { LITURGICAL_GRADIENTS } from '../../../libs/styles/colors';
 import { RADIUS, SPACING } from '../../../libs/styles/layout';
 
+/** A longer verse takes a fourth line, so it is set smaller to keep the rule on the screen. */
+const LONG_VERSE_LENGTH = 105;
+
 export function DayCard({ day }: { day: LiturgicalDay }): ReactNode {
   const { t } = useTranslation('today');
   const styles = useStyles();
@@ -36,7 +39,14 @@ export function DayCard({ day }: { day: LiturgicalDay }): ReactNode {
       <DayBanner day={day} tags={listDayTags(day)} />
       <View style={styles.texts}>
         <View style={styles.scripture}>
-          <AppText variant="verse">{scriptureText}</AppText>
+          <AppText
+            testID="scripture-text"
+            variant={
+              scriptureText.length > LONG_VERSE_LENGTH ? 'longVerse' : 'verse'
+            }
+          >
+            {scriptureText}
+          </AppText>
           <AppText variant="caption" color="mutedText">
             <AppText variant="captionStrong" color="accent">
               {formatCitation(scriptureRef)}
@@ -45,7 +55,7 @@ export function DayCard({ day }: { day: LiturgicalDay }): ReactNode {
           </AppText>
         </View>
         <Divider />
-        <AppText variant="prayer" color="mutedText">
+        <AppText testID="prayer-text" variant="prayer" color="mutedText">
           {prayer}
         </AppText>
       </View>
@@ -70,7 +80,7 @@ const useStyles = createStylesHook(({ isCompact }) => ({
   texts: {
     gap: isCompact ? 6 : 10,
     paddingHorizontal: SPACING.cardPadding,
-    paddingVertical: isCompact ? 10 : 15,
+    paddingVertical: isCompact ? 10 : 14,
   },
   scripture: { gap: isCompact ? 1 : 4 },
 }));

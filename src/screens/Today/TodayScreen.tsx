@@ -5,6 +5,7 @@ import { IconButton } from '../../../libs/components/IconButton';
 import { Screen } from '../../../libs/components/Screen';
 import { ScrollContent } from '../../../libs/components/ScrollContent';
 import { TabHeader } from '../../../libs/components/TabHeader';
+import { isSunday } from '../../../libs/core/liturgy/dayPredicates';
 import { useToday } from '../../../libs/providers/CurrentDateProvider';
 import { createStylesHook } from '../../../libs/providers/ThemeProvider';
 import { selectLiturgicalDay } from '../../../libs/redux/day';
@@ -26,6 +27,9 @@ export function TodayScreen(): ReactNode {
   const day = useAppSelector(state => selectLiturgicalDay(state, today));
   const isReviewDue = useAppSelector(state => selectIsReviewDue(state, today));
 
+  const reviewCard = isReviewDue && (
+    <ReviewCard onPress={() => navigation.navigate('Review')} />
+  );
   const header = (
     <TabHeader title={t('common:tab.Today')}>
       <IconButton
@@ -42,11 +46,11 @@ export function TodayScreen(): ReactNode {
         <StorageNotices />
         <DayCard day={day} />
         <ActionCard />
-        {isReviewDue && (
-          <ReviewCard onPress={() => navigation.navigate('Review')} />
-        )}
         <IncompleteRuleNotice />
+        {/* An overdue review follows the checklist, which is the job of a weekday. */}
+        {isSunday(day) && reviewCard}
         <RuleChecklist />
+        {!isSunday(day) && reviewCard}
       </ScrollContent>
     </Screen>
   );
