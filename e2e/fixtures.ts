@@ -10,12 +10,15 @@ export const SMALL_PHONE = {
   safeAreaInsets: { top: 24, bottom: 0 },
 };
 
-/** Gives each page a phone's safe area, and fails the test on any console error or uncaught exception. */
+/**
+ * Gives each page a phone's safe area. Fails the test on a console error, an uncaught exception
+ * or a request that leaves the preview's origin.
+ */
 export const test = baseTest.extend<{
   safeAreaInsets: { top: number; bottom: number };
 }>({
   safeAreaInsets: [STANDARD_PHONE.safeAreaInsets, { option: true }],
-  page: async ({ page, safeAreaInsets }, runTest) => {
+  page: async ({ page, baseURL, safeAreaInsets }, runTest) => {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: safeAreaInsets,
@@ -27,6 +30,11 @@ export const test = baseTest.extend<{
       'console',
       message => message.type() === 'error' && errors.push(message.text()),
     );
+    page.on('request', request => {
+      if (new URL(request.url()).origin !== baseURL) {
+        errors.push(`request left the origin: ${request.url()}`);
+      }
+    });
     await runTest(page);
     expect(errors).toEqual([]);
   },

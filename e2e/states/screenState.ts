@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openApp } from '../fixtures';
 
-/** One state of one screen. Screenshots, the axe run and the offline check each visit every state. */
+/** One state of one screen. The screenshots and the accessibility tests visit every state. */
 export interface ScreenState {
   name: string;
   query?: Record<string, string>;
