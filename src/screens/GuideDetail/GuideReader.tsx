@@ -54,12 +54,12 @@ export function GuideReader({ guide }: { guide: Guide }): ReactNode {
             minuteCount: getReadingMinutes(guide),
           })}
           title={guide.title}
+          subtitle={guide.summary}
         />
-        {sections.map((section, index) => (
+        {sections.map(section => (
           <SectionContent
             key={section.heading}
             section={section}
-            hasDivider={index > 0}
             isForToday={section.mysterySet === getMysterySet(today)}
             onLayout={({ nativeEvent }) =>
               offsetByHeading.current.set(section.heading, nativeEvent.layout.y)

@@ -10,14 +10,12 @@ import { TextList } from './TextList';
 
 interface SectionContentProps extends Pick<ViewProps, 'onLayout'> {
   section: GuideSection;
-  hasDivider: boolean;
   /** True for the section with today's mysteries of the Rosary. */
   isForToday: boolean;
 }
 
 export function SectionContent({
   section,
-  hasDivider,
   isForToday,
   onLayout,
 }: SectionContentProps): ReactNode {
@@ -25,12 +23,9 @@ export function SectionContent({
   const { heading, authority, body, steps, items, prayers } = section;
 
   return (
-    <View
-      onLayout={onLayout}
-      style={[styles.section, hasDivider && styles.divider]}
-    >
+    <View onLayout={onLayout} style={styles.section}>
       <View style={styles.heading}>
-        <AppText role="heading" variant="serifHeading">
+        <AppText role="heading" variant="serifHeading" style={styles.title}>
           {heading}
         </AppText>
         {isForToday && <SectionLabel kind="today" />}
@@ -46,12 +41,16 @@ export function SectionContent({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  section: { gap: SPACING.gap, marginHorizontal: 6, paddingBottom: 12 },
-  divider: {
+const useStyles = createStylesHook(({ colors, isLargeText }) => ({
+  section: {
+    gap: SPACING.gap,
+    marginHorizontal: 6,
     paddingTop: 20,
+    paddingBottom: 12,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
   heading: { gap: 6 },
+  // Reduced with large text, because the guide's title is scale-limited and this heading is not.
+  title: isLargeText ? { fontSize: 18, lineHeight: 24 } : {},
 }));

@@ -4,7 +4,7 @@ import { AppText } from '../../../libs/components/AppText';
 import { createStylesHook } from '../../../libs/providers/ThemeProvider';
 import { RADIUS, SPACING } from '../../../libs/styles/layout';
 import { FONTS } from '../../../libs/styles/typography';
-import { listLeadIns } from './leadIns';
+import { joinDigitGroups, listLeadIns } from './itemText';
 
 const MARKER_SIZE = 26;
 
@@ -24,7 +24,7 @@ function ItemText({
   return (
     <AppText variant="prose" style={styles.text}>
       {leadIn !== '' && <Text style={styles.leadIn}>{leadIn}</Text>}
-      {text.slice(leadIn.length)}
+      {joinDigitGroups(text.slice(leadIn.length))}
     </AppText>
   );
 }

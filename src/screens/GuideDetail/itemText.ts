@@ -9,3 +9,8 @@ export function listLeadIns(texts: string[]): string[] {
   const leadIns = texts.flatMap(text => LEAD_IN_PATTERN.exec(text)?.[0] ?? []);
   return leadIns.length === texts.length ? leadIns : [];
 }
+
+/** Puts no-break spaces between groups of digits, so that a phone number stays on one line. */
+export function joinDigitGroups(text: string): string {
+  return text.replace(/(\d) (?=\d)/g, '$1\u00A0');
+}
