@@ -34,4 +34,14 @@ export const CALENDAR_STATES: ScreenState[] = [
     query: { scenario, date: '2025-09-17', region: 'general' },
     prepare: openCalendar,
   },
+  {
+    name: 'calendar-upcoming',
+    query: { scenario, date: '2025-09-17', region: 'general' },
+    prepare: async page => {
+      await openCalendar(page);
+      await page
+        .getByRole('button', { name: /^Christmas,/ })
+        .scrollIntoViewIfNeeded();
+    },
+  },
 ];

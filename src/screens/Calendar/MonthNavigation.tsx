@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import type { LocalDate } from '../../../libs/common/dateTypes';
 import { AppText } from '../../../libs/components/AppText';
 import { Button } from '../../../libs/components/Button';
@@ -8,6 +8,7 @@ import { IconButton } from '../../../libs/components/IconButton';
 import { getMonthStart } from '../../../libs/core/date/monthGrid';
 import { formatDate } from '../../../libs/localization/formatDate';
 import { useToday } from '../../../libs/providers/CurrentDateProvider';
+import { createStylesHook } from '../../../libs/providers/ThemeProvider';
 
 interface MonthNavigationProps {
   selectedDate: LocalDate;
@@ -19,6 +20,7 @@ export function MonthNavigation({
   onSelect,
 }: MonthNavigationProps): ReactNode {
   const { t } = useTranslation('calendar');
+  const styles = useStyles();
   const today = useToday();
 
   /** Selects today if the target month contains it, and otherwise its first day. */
@@ -63,8 +65,8 @@ export function MonthNavigation({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ isCompact }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 10 },
-  title: { flex: 1 },
+  title: { flex: 1, ...(isCompact && { fontSize: 19 }) },
   todayButton: { paddingHorizontal: 4 },
-});
+}));
