@@ -30,7 +30,7 @@ export const COLLECTION_KEYS = Object.keys(EMPTY_USER_DATA) as CollectionKey[];
 type StoredRecord<Key extends CollectionKey> =
   UserData[Key] extends Array<infer Item> ? Item : UserData[Key];
 
-const localDateSchema = v.custom<LocalDate>(isLocalDate);
+export const localDateSchema = v.custom<LocalDate>(isLocalDate);
 
 /**
  * The schema of one record of each collection. Text lengths are enforced on input and not here,

@@ -1,0 +1,18 @@
+import type { EntryKind, JournalEntry } from '../../common/models';
+import { sortNewestFirst } from '../journal/entries';
+import { replaceLineBreaks } from '../text/text';
+
+/** Writes each entry, oldest first, as a `YYYY-MM-DD — title` line, its body and a blank line. */
+export function formatJournalExport(
+  entries: JournalEntry[],
+  fallbackTitles: Record<EntryKind, string>,
+): string {
+  // The first reversal keeps entries with equal timestamps in stored order.
+  return sortNewestFirst([...entries].reverse())
+    .reverse()
+    .map(({ date, kind, title = '', body }) => {
+      const heading = replaceLineBreaks(title).trim() || fallbackTitles[kind];
+      return `${date} — ${heading}\n${body}\n\n`;
+    })
+    .join('');
+}

@@ -1,0 +1,78 @@
+import { parseISO } from 'date-fns/parseISO';
+import type { LocalDate, PeriodKey } from '../../common/dateTypes';
+import type { Commitment, ReviewChoice, UserData } from '../../common/models';
+import {
+  addDays,
+  createLocalDate,
+  DAYS_PER_WEEK,
+  isLocalDate,
+} from '../date/localDate';
+import { listActiveCommitments } from '../rule/commitments';
+import { getKeptPeriodKeys } from '../rule/evidence';
+
+export const RULE_HISTORY_KEYS = [
+  'commitments',
+  'checkins',
+  'reviews',
+] as const;
+
+export type RuleData = Pick<UserData, (typeof RULE_HISTORY_KEYS)[number]>;
+
+export interface DatedDecision {
+  commitmentId: string;
+  choice: ReviewChoice;
+  /** The Sunday to which the review belongs. */
+  date: LocalDate;
+}
+
+export interface CommitmentRecord {
+  commitment: Commitment;
+  successor?: Commitment;
+  /** The start date of each kept period, oldest first. */
+  keptDates: LocalDate[];
+  decisions: DatedDecision[];
+}
+
+/** Returns the first date of a day, ISO week or month, or undefined for a malformed `periodKey`. */
+function parsePeriodKey(periodKey: PeriodKey): LocalDate | undefined {
+  if (isLocalDate(periodKey)) {
+    return periodKey;
+  }
+  const date = parseISO(`${periodKey}T12`);
+  return Number.isNaN(date.getTime())
+    ? undefined
+    : createLocalDate(date.getFullYear(), date.getMonth() + 1, date.getDate());
+}
+
+function listDecisions(reviews: RuleData['reviews']): DatedDecision[] {
+  return reviews.flatMap(({ weekKey, decisions }) => {
+    const weekStartDate = parsePeriodKey(weekKey);
+    if (!weekStartDate) {
+      return [];
+    }
+    const date = addDays(weekStartDate, DAYS_PER_WEEK - 1);
+    return decisions.map(decision => ({ ...decision, date }));
+  });
+}
+
+/** Lists the whole record of each commitment, the active ones first. */
+export function listCommitmentRecords({
+  commitments,
+  checkins,
+  reviews,
+}: RuleData): CommitmentRecord[] {
+  const decisions = listDecisions(reviews);
+  return [
+    ...listActiveCommitments(commitments),
+    ...commitments.filter(({ status }) => status === 'archived'),
+  ].map(commitment => ({
+    commitment,
+    successor: commitments.find(({ id }) => id === commitment.replacedById),
+    keptDates: [...getKeptPeriodKeys(checkins, commitment.id)]
+      .flatMap(periodKey => parsePeriodKey(periodKey) ?? [])
+      .sort(),
+    decisions: decisions.filter(
+      ({ commitmentId }) => commitmentId === commitment.id,
+    ),
+  }));
+}
