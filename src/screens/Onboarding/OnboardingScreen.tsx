@@ -5,6 +5,7 @@ import type { OnboardingParamList } from '../../../libs/common/routes';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectActiveCommitments } from '../../../libs/redux/rule';
 import { selectSettings } from '../../../libs/redux/settings';
+import { RestoreScreen } from '../shared/Restore/RestoreScreen';
 import { useStackOptions } from '../shared/useStackOptions';
 import { FirstRuleStep } from './FirstRuleStep';
 import { LifeStageStep } from './LifeStageStep';
@@ -33,6 +34,7 @@ export function OnboardingScreen(): ReactNode {
     <FormProvider {...form}>
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Welcome" component={WelcomeStep} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="LifeStage" component={LifeStageStep} />
         <Stack.Screen name="FirstRule" component={FirstRuleStep} />
       </Stack.Navigator>

@@ -28,7 +28,7 @@ const STATEMENTS = [
 export function WelcomeStep({
   navigation,
 }: OnboardingStepProps<'Welcome'>): ReactNode {
-  const { t } = useTranslation(['onboarding', 'common']);
+  const { t } = useTranslation(['onboarding', 'common', 'settings']);
   const { gradient, isCompact } = useTheme();
   const footer = (
     <>
@@ -61,13 +61,22 @@ export function WelcomeStep({
             />
           ))}
         </ListCard>
+        <Button
+          label={t('settings:restore.title')}
+          icon="backup-restore"
+          variant="plain"
+          size="small"
+          onPress={() => navigation.navigate('Restore')}
+          style={styles.restoreButton}
+        />
       </ScrollContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 4 },
+  content: { paddingBottom: 0 },
+  restoreButton: { marginTop: -6 },
   hero: {
     flexGrow: 1,
     maxHeight: 260,

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import { openRuleBuilder, toggleOptions } from '../onboardingSteps';
+import { getButton, getTab } from '../queries';
+import { openSettings, TWO_ENTRIES } from '../settingsSteps';
+
+const options = { data: { journal: TWO_ENTRIES } };
+
+describe('acceptance check 8', () => {
+  it('shares a .txt file with both entries, oldest first', async () => {
+    const { user, exporter } = await openSettings(options);
+
+    await user.press(getButton(/^Export journal/));
+
+    expect(exporter.sharedFiles).toEqual([
+      {
+        fileName: 'journal-2025-07-15.txt',
+        mimeType: 'text/plain',
+        contents:
+          '2025-06-24 — Line for today\nQuiet day.\n\n' +
+          '2025-06-30 — Św. Józef 🙏\nHe says nothing.\n\nHe gets up and does it.\n\n',
+      },
+    ]);
+  });
+});
+
+describe('acceptance check 11', () => {
+  it('returns to onboarding with an empty journal after DELETE', async () => {
+    const { user } = await openSettings(options);
+
+    await user.press(getButton('Delete all data'));
+    await user.type(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
+    await user.press(getButton('Delete everything'));
+    await openRuleBuilder(user);
+    await toggleOptions(user, ['Morning offering', 'Examen', 'Phone away']);
+    await user.press(getButton('Continue'));
+    await user.press(getTab('Journal'));
+
+    expect(
+      screen.getByText('No entries yet. Write one line.'),
+    ).toBeOnTheScreen();
+  });
+});
