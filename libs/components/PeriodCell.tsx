@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook, useTheme } from '../providers/ThemeProvider';
-import { MIN_TARGET_SIZE, RADIUS } from '../styles/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+/** Exceeds the minimum target size and fits "Today" at the limited font scale. */
+const WIDE_CELL_MIN_WIDTH = 50;
+
+/** Wraps seven days onto two lines on a phone. */
+const LARGE_TEXT_CELL_MIN_WIDTH = 70;
 
 interface PeriodCellProps {
   label: string;
@@ -91,23 +96,23 @@ export function UpcomingPeriodCell({ label }: { label: string }): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   cell: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    minWidth: isLargeText ? LARGE_TEXT_CELL_MIN_WIDTH : 0,
     minHeight: 48,
     paddingVertical: 5,
-    borderRadius: RADIUS.input,
+    borderRadius: 12,
   },
   kept: { backgroundColor: colors.accentTint },
   unchecked: { backgroundColor: colors.inputBackground },
-  // The extra width fits "Today" at the limited font scale.
-  wide: { minWidth: MIN_TARGET_SIZE + 6 },
+  wide: isLargeText ? {} : { minWidth: WIDE_CELL_MIN_WIDTH },
   editable: { borderWidth: 1.5, borderColor: colors.accent },
   upcoming: {
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.divider,
   },

@@ -65,5 +65,5 @@ export function PeriodCellRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
 });

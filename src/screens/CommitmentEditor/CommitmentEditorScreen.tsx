@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +34,7 @@ export function CommitmentEditorScreen({
   route,
 }: RootScreenProps<'CommitmentEditor'>): ReactNode {
   const { t } = useTranslation(['rule', 'common']);
+  const isFocused = useIsFocused();
   const save = useSave();
   const { showToast } = useToast();
   const commitment = useAppSelector(state =>
@@ -57,7 +59,7 @@ export function CommitmentEditorScreen({
 
   // Navigation waits for the render in which the guard is disabled and the successor's id is known.
   useEffect(() => {
-    if (!isSaved) {
+    if (!isSaved || !isFocused) {
       return;
     }
     if (commitment?.replacedById) {
@@ -67,7 +69,7 @@ export function CommitmentEditorScreen({
     } else {
       navigation.goBack();
     }
-  }, [isSaved, commitment?.replacedById, navigation]);
+  }, [isSaved, isFocused, commitment?.replacedById, navigation]);
 
   async function handleSave({ input }: FormValues): Promise<void> {
     const thunk = commitment

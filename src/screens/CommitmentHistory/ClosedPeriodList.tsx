@@ -63,6 +63,8 @@ export function ClosedPeriodList({
         />
       )}
       ListHeaderComponent={listHeader}
+      // An archived history can have no control, so the list itself takes keyboard focus.
+      tabIndex={0}
       windowSize={7}
       onEndReached={handleEndReached}
       onEndReachedThreshold={3}

@@ -1,10 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../libs/components/AppText';
 import { Icon } from '../../../libs/components/Icon';
 import type { PeriodOutcome } from '../../../libs/core/rule/history';
-import { useTheme } from '../../../libs/providers/ThemeProvider';
+import {
+  createStylesHook,
+  useTheme,
+} from '../../../libs/providers/ThemeProvider';
 import { SPACING } from '../../../libs/styles/layout';
 
 interface ClosedPeriodRowProps {
@@ -18,6 +21,7 @@ export const ClosedPeriodRow = memo(function ClosedPeriodRowContent({
 }: ClosedPeriodRowProps): ReactNode {
   const { t } = useTranslation('rule');
   const { colors } = useTheme();
+  const styles = useStyles();
   const isKept = outcome === 'kept';
   const outcomeLabel = t(`outcome.${outcome}`);
   return (
@@ -27,26 +31,28 @@ export const ClosedPeriodRow = memo(function ClosedPeriodRowContent({
       aria-label={`${label}, ${outcomeLabel}`}
       style={styles.row}
     >
-      <AppText style={styles.label}>{label}</AppText>
-      {isKept && <Icon name="check" color={colors.accent} size={18} />}
-      <AppText
-        variant={isKept ? 'row' : 'body'}
-        color={isKept ? 'accent' : 'mutedText'}
-      >
-        {outcomeLabel}
-      </AppText>
+      <AppText>{label}</AppText>
+      <View style={styles.outcome}>
+        {isKept && <Icon name="check" color={colors.accent} size={18} />}
+        <AppText
+          variant={isKept ? 'row' : 'body'}
+          color={isKept ? 'accent' : 'mutedText'}
+        >
+          {outcomeLabel}
+        </AppText>
+      </View>
     </View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ isLargeText }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'flex-start' : 'center',
+    justifyContent: 'space-between',
     minHeight: 50,
     paddingHorizontal: SPACING.cardPadding,
     paddingVertical: 9,
   },
-  label: { flex: 1 },
-});
+  outcome: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+}));

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +38,7 @@ export function ReviewForm({
 }: ReviewFormProps): ReactNode {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const save = useSave();
   const { showToast } = useToast();
   const today = useToday();
@@ -52,12 +53,12 @@ export function ReviewForm({
     defaultValues: createDefaultValues(commitments),
   });
 
-  // Navigation waits for the render in which the guard is disabled.
+  // Navigation waits for the render in which the guard is disabled. Without focus it would close Reset instead.
   useEffect(() => {
-    if (isSaved) {
+    if (isSaved && isFocused) {
       navigation.goBack();
     }
-  }, [isSaved, navigation]);
+  }, [isSaved, isFocused, navigation]);
 
   async function handleSave(values: ReviewValues): Promise<void> {
     if (await save(saveReview(toReviewInput(values)))) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { emitAppState } from '../../../test/appState';
 import { buildCheckIns, buildRule } from '../../../test/builders';
 import { getButton, getCheckbox, getRadio } from '../../../test/queries';
-import { renderApp } from '../../../test/renderApp';
+import { advanceTime, renderApp } from '../../../test/renderApp';
 import { pressButtons, selectChoice } from '../../../test/ruleSteps';
 
 const DUPLICATE_MESSAGE = 'That is already in your rule.';
@@ -184,6 +184,21 @@ describe('saving', () => {
       screen.getByText('Review saved. Your rule is set for the week.'),
     ).toBeOnTheScreen();
     expect(screen.queryByText('Weekly review')).toBeNull();
+  });
+
+  it('leaves Reset open when a slow write completes under it', async () => {
+    const { user, storage } = await openReview();
+    jest
+      .spyOn(storage, 'multiSet')
+      .mockImplementationOnce(
+        () => new Promise(resolve => setTimeout(resolve, 2000)),
+      );
+    await pressButtons(user, 'Save review', 'Reset');
+
+    await advanceTime(2000);
+    await pressButtons(user, 'Done');
+
+    expect(getCheckbox(/^Morning offering/)).toBeOnTheScreen();
   });
 
   it('keeps the input and stores nothing when the write fails', async () => {
