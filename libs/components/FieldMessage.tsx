@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 
 /** The counter appears at this fraction of the limit. */
 const COUNTER_THRESHOLD = 0.8;
@@ -13,7 +13,11 @@ export interface FieldMessageProps {
 }
 
 /** The error and the length counter under a text input. */
-export function FieldMessage({ error, counter }: FieldMessageProps): ReactNode {
+export function FieldMessage({
+  error,
+  counter,
+  isScaleLimited,
+}: FieldMessageProps & Pick<AppTextProps, 'isScaleLimited'>): ReactNode {
   const { t } = useTranslation();
   const isCounterVisible =
     counter !== undefined &&
@@ -30,12 +34,18 @@ export function FieldMessage({ error, counter }: FieldMessageProps): ReactNode {
   }
   return (
     <View style={styles.row}>
-      <AppText variant="caption" color="danger" style={styles.error}>
+      <AppText
+        variant="caption"
+        color="danger"
+        isScaleLimited={isScaleLimited}
+        style={styles.error}
+      >
         {error}
       </AppText>
       {isCounterVisible && (
         <AppText
           variant="captionMedium"
+          isScaleLimited={isScaleLimited}
           color={counter.length > counter.limit ? 'danger' : 'mutedText'}
         >
           {t('lengthCounter', counter)}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -23,6 +23,7 @@ interface MonthListProps<Item> extends Omit<
   items: Item[];
   getDate: (item: Item) => LocalDate;
   renderRow: (item: Item) => ReactNode;
+  ref?: Ref<FlatList<Item>>;
   /** `year` makes one card per year, for items that are too sparse to fill a month. */
   titleDateStyle?: 'monthYear' | 'year';
 }
