@@ -37,13 +37,7 @@ function SearchResultsContent({
           {t('search.resultCount', { count: results.length })}
         </AppText>
       </View>
-      {/* The key returns new results to the top. */}
-      <EntryList
-        key={query}
-        entries={results}
-        query={query}
-        emptyState={emptyState}
-      />
+      <EntryList entries={results} query={query} emptyState={emptyState} />
     </>
   );
 }

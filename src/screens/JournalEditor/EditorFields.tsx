@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import {
@@ -23,6 +23,10 @@ export function EditorFields({ form }: { form: DraftForm }): ReactNode {
   const styles = useStyles();
   const bodyRef = useRef<TextInput>(null);
   const { kind, title, body } = form.draft;
+  // Starts the caret after a prefill or a resumed draft. From the first focus the selection is uncontrolled.
+  const [initialSelection, setInitialSelection] = useState(
+    form.hasEntry ? undefined : { start: body.length, end: body.length },
+  );
   const inputProps: TextInputProps = {
     multiline: true,
     autoComplete: 'off',
@@ -65,7 +69,9 @@ export function EditorFields({ form }: { form: DraftForm }): ReactNode {
         placeholder={t(`editor.bodyPlaceholder.${kind}`)}
         value={body}
         autoFocus={!form.hasEntry}
+        selection={initialSelection}
         submitBehavior={kind === 'long' ? 'newline' : 'blurAndSubmit'}
+        onFocus={() => setInitialSelection(undefined)}
         onChangeText={text => form.editText({ body: text })}
         style={[styles.input, styles.body]}
       />

@@ -29,7 +29,7 @@ export function EditorToolbar({
 
   return (
     <>
-      <FieldMessage {...form.message} />
+      <FieldMessage {...form.message} isScaleLimited />
       <View style={styles.row}>
         <AppText
           variant="captionMedium"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { RootScreenProps } from '../../../libs/common/routes';
 import { AppText } from '../../../libs/components/AppText';
 import { Button } from '../../../libs/components/Button';
@@ -8,7 +8,10 @@ import { GradientFill } from '../../../libs/components/GradientFill';
 import { Screen } from '../../../libs/components/Screen';
 import { ScrollContent } from '../../../libs/components/ScrollContent';
 import { useServices } from '../../../libs/providers/ServicesProvider';
-import { ThemeProvider } from '../../../libs/providers/ThemeProvider';
+import {
+  createStylesHook,
+  ThemeProvider,
+} from '../../../libs/providers/ThemeProvider';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectProfileStatus } from '../../../libs/redux/profile';
 import { RESET_COLORS } from '../../../libs/styles/colors';
@@ -20,6 +23,7 @@ export function ResetScreen({
   navigation,
 }: RootScreenProps<'Reset'>): ReactNode {
   const { t } = useTranslation(['reset', 'common']);
+  const styles = useStyles();
   const { phase, breathNumber, restartBreathing } = useBreathing();
   const { generateId } = useServices();
   const hasProfile = useAppSelector(selectProfileStatus) === 'present';
@@ -54,6 +58,7 @@ export function ResetScreen({
         label={t('common:done')}
         variant="inverse"
         onPress={navigation.goBack}
+        style={styles.doneButton}
       />
       {hasProfile && (
         <Button
@@ -84,9 +89,14 @@ export function ResetScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ isCompact, isLargeText }) => ({
   header: { alignItems: 'center', paddingTop: 14, paddingBottom: 8 },
   content: { justifyContent: 'space-evenly', paddingBottom: 0 },
-  footer: { gap: 4 },
+  // One row of buttons lets the three steps fit a short screen.
+  footer: {
+    flexDirection: isCompact && !isLargeText ? 'row-reverse' : 'column',
+    gap: 4,
+  },
+  doneButton: { flexGrow: 1 },
   prayer: { textAlign: 'center' },
-});
+}));
