@@ -11,6 +11,7 @@ import type {
   BackupFileReader,
   PickFileResult,
 } from '../../libs/common/services';
+import { decodeBase64 } from './base64';
 import { deletePath, IMPORT_FILE_PATH } from './fileCache';
 
 /** Android providers report a `.json` file as any of these. iOS ignores the MIME type. */
@@ -62,8 +63,8 @@ async function readDocument(
   if (byteCount > maxByteCount) {
     return { status: 'tooLarge' };
   }
-  const contents = await RNFS.readFile(IMPORT_FILE_PATH, 'utf8');
-  return { status: 'picked', contents };
+  const base64 = await RNFS.readFile(IMPORT_FILE_PATH, 'base64');
+  return { status: 'picked', contents: decodeBase64(base64) };
 }
 
 async function pickFile(maxByteCount: number): Promise<PickFileResult> {

@@ -1,6 +1,7 @@
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 import type { Exporter, ExportFile } from '../../libs/common/services';
+import { encodeBase64 } from './base64';
 import {
   deleteCachedFiles,
   deletePath,
@@ -16,7 +17,7 @@ async function shareFile({
   const filePath = `${EXPORT_DIRECTORY_PATH}/${fileName}`;
   await deletePath(EXPORT_DIRECTORY_PATH);
   await RNFS.mkdir(EXPORT_DIRECTORY_PATH);
-  await RNFS.writeFile(filePath, contents, 'utf8');
+  await RNFS.writeFile(filePath, encodeBase64(contents), 'base64');
   await Share.open({
     url: `file://${filePath}`,
     type: mimeType,
