@@ -67,7 +67,7 @@ export function BreathingGuide({
         ]}
       />
       <RoseWindow
-        size={isCompact && !isLargeText ? 204 : 264}
+        size={isCompact && !isLargeText ? 190 : 250}
         color={GOLD}
         style={phase !== 'finished' && styles.dimmedMark}
       />

@@ -19,6 +19,9 @@ import { BreathingGuide } from './BreathingGuide';
 import { ResetSteps } from './ResetSteps';
 import { BREATH_COUNT, useBreathing } from './useBreathing';
 
+const TEMPER_GUIDE_ID = 'after-losing-your-temper';
+
+/** Its links replace this route, because iOS presents a route that follows a modal as another modal. */
 export function ResetScreen({
   navigation,
 }: RootScreenProps<'Reset'>): ReactNode {
@@ -28,7 +31,6 @@ export function ResetScreen({
   const { generateId } = useServices();
   const hasProfile = useAppSelector(selectProfileStatus) === 'present';
 
-  // iOS presents a route that follows a modal as another modal, so the editor replaces this route.
   // The new route and id leave an editor lower in the stack untouched.
   function handleNotePress(): void {
     navigation.replace('JournalEditor', {
@@ -83,6 +85,18 @@ export function ResetScreen({
             {t('prayer')}
           </AppText>
           <ResetSteps />
+          {hasProfile && (
+            <Button
+              label={t('guideLink')}
+              icon="book-open-page-variant-outline"
+              variant="plain"
+              size="small"
+              onPress={() =>
+                navigation.replace('GuideDetail', { guideId: TEMPER_GUIDE_ID })
+              }
+              style={styles.guideLink}
+            />
+          )}
         </ScrollContent>
       </Screen>
     </ThemeProvider>
@@ -97,6 +111,7 @@ const useStyles = createStylesHook(({ isCompact, isLargeText }) => ({
     flexDirection: isCompact && !isLargeText ? 'row-reverse' : 'column',
     gap: 4,
   },
+  guideLink: { marginTop: -8 },
   doneButton: { flexGrow: 1 },
   prayer: { textAlign: 'center' },
 }));
