@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CommitmentInput } from '../../../libs/common/models';
@@ -34,7 +33,6 @@ export function CommitmentEditorScreen({
   route,
 }: RootScreenProps<'CommitmentEditor'>): ReactNode {
   const { t } = useTranslation(['rule', 'common']);
-  const isFocused = useIsFocused();
   const save = useSave();
   const { showToast } = useToast();
   const commitment = useAppSelector(state =>
@@ -57,11 +55,7 @@ export function CommitmentEditorScreen({
     currentInput.frequency === commitment?.frequency ? 'edit' : 'replace';
   const mode = commitment ? editMode : 'add';
 
-  // Navigation waits for the render in which the guard is disabled and the successor's id is known.
-  useEffect(() => {
-    if (!isSaved || !isFocused) {
-      return;
-    }
+  function handleLeave(): void {
     if (commitment?.replacedById) {
       navigation.popTo('CommitmentHistory', {
         commitmentId: commitment.replacedById,
@@ -69,7 +63,7 @@ export function CommitmentEditorScreen({
     } else {
       navigation.goBack();
     }
-  }, [isSaved, isFocused, commitment?.replacedById, navigation]);
+  }
 
   async function handleSave({ input }: FormValues): Promise<void> {
     const thunk = commitment
@@ -127,7 +121,11 @@ export function CommitmentEditorScreen({
           />
         )}
       </ScrollContent>
-      <UnsavedRuleGuard hasUnsavedChanges={formState.isDirty && !isSaved} />
+      <UnsavedRuleGuard
+        isDirty={formState.isDirty}
+        isSaved={isSaved}
+        onLeave={handleLeave}
+      />
     </Screen>
   );
 }

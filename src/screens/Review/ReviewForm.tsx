@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Commitment } from '../../../libs/common/models';
@@ -38,7 +38,6 @@ export function ReviewForm({
 }: ReviewFormProps): ReactNode {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const save = useSave();
   const { showToast } = useToast();
   const today = useToday();
@@ -52,13 +51,6 @@ export function ReviewForm({
   const { control, formState, handleSubmit } = useForm<ReviewValues>({
     defaultValues: createDefaultValues(commitments),
   });
-
-  // Navigation waits for the render in which the guard is disabled. Without focus it would close Reset instead.
-  useEffect(() => {
-    if (isSaved && isFocused) {
-      navigation.goBack();
-    }
-  }, [isSaved, isFocused, navigation]);
 
   async function handleSave(values: ReviewValues): Promise<void> {
     if (await save(saveReview(toReviewInput(values)))) {
@@ -93,7 +85,11 @@ export function ReviewForm({
         ))}
         <AdditionList control={control} />
       </FormScrollContent>
-      <UnsavedRuleGuard hasUnsavedChanges={formState.isDirty && !isSaved} />
+      <UnsavedRuleGuard
+        isDirty={formState.isDirty}
+        isSaved={isSaved}
+        onLeave={navigation.goBack}
+      />
     </Screen>
   );
 }

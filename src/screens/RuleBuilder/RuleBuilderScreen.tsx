@@ -13,6 +13,7 @@ import { selectLifeStage } from '../../../libs/redux/profile';
 import { saveRule, selectActiveCommitments } from '../../../libs/redux/rule';
 import { RuleCountStatus } from '../shared/RulePicker/RuleCountStatus';
 import { RulePicker } from '../shared/RulePicker/RulePicker';
+import { UnsavedRuleGuard } from '../shared/UnsavedRuleGuard';
 
 /** Completes a rule that damaged data left with fewer than three commitments. */
 export function RuleBuilderScreen({
@@ -21,14 +22,12 @@ export function RuleBuilderScreen({
   const { t } = useTranslation();
   const save = useSave();
   const lifeStage = useAppSelector(selectLifeStage);
-  const [rule, setRule] = useState<CommitmentInput[]>(
-    useAppSelector(selectActiveCommitments),
-  );
+  const storedRule = useAppSelector(selectActiveCommitments);
+  const [rule, setRule] = useState<CommitmentInput[]>(storedRule);
+  const [isSaved, setIsSaved] = useState(false);
 
   async function handleSave(): Promise<void> {
-    if (await save(saveRule(rule))) {
-      navigation.goBack();
-    }
+    setIsSaved(await save(saveRule(rule)));
   }
 
   const footer = (
@@ -46,6 +45,11 @@ export function RuleBuilderScreen({
       <ScrollContent>
         <RulePicker lifeStage={lifeStage} rule={rule} onChange={setRule} />
       </ScrollContent>
+      <UnsavedRuleGuard
+        isDirty={rule !== storedRule}
+        isSaved={isSaved}
+        onLeave={navigation.goBack}
+      />
     </Screen>
   );
 }

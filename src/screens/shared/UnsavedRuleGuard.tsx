@@ -1,27 +1,43 @@
 import {
   type NavigationAction,
+  useIsFocused,
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ConfirmDialog } from '../../../libs/components/ConfirmDialog';
 
+interface UnsavedRuleGuardProps {
+  isDirty: boolean;
+  isSaved: boolean;
+  /** Leaves the screen after a save. It is called once the guard is off, and never while Reset covers the screen. */
+  onLeave: () => void;
+}
+
 /** Asks for confirmation before a screen with unsaved changes to the rule is removed. */
 export function UnsavedRuleGuard({
-  hasUnsavedChanges,
-}: {
-  hasUnsavedChanges: boolean;
-}): ReactNode {
+  isDirty,
+  isSaved,
+  onLeave,
+}: UnsavedRuleGuardProps): ReactNode {
   const { t } = useTranslation('rule');
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
+  const isFocused = useIsFocused();
+  const leaveScreen = useEffectEvent(onLeave);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+  usePreventRemove(isDirty && !isSaved, ({ data }) => {
     Keyboard.dismiss();
     setPendingAction(data.action);
   });
+
+  useEffect(() => {
+    if (isSaved && isFocused) {
+      leaveScreen();
+    }
+  }, [isSaved, isFocused]);
 
   if (!pendingAction) {
     return null;
