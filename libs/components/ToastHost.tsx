@@ -25,7 +25,7 @@ export function ToastHost(): ReactNode {
   return (
     <View style={styles.host}>
       <View role="alert" style={styles.toast}>
-        {!isLargeText && (
+        {!isLargeText && !toast.action && (
           <Icon name="information-outline" color={colors.background} />
         )}
         <AppText

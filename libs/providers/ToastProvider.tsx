@@ -13,6 +13,8 @@ import { useRequiredContext } from './useRequiredContext';
 
 const BASE_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 60;
+/** Leaves time to reach the action with a screen reader. */
+const BASE_DURATION_WITH_ACTION_MS = 12_000;
 
 export interface Toast {
   message: string;
@@ -42,7 +44,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs =
-      BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS;
+      (toast.action ? BASE_DURATION_WITH_ACTION_MS : BASE_DURATION_MS) +
+      toast.message.length * DURATION_PER_CHARACTER_MS;
     const timer = setTimeout(() => setToast(undefined), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -3,6 +3,8 @@ import {
   ACCENT_COLORS,
   applyOpacity,
   type ColorScheme,
+  GOLD,
+  GOLD_GRADIENT,
   type Gradient,
   LITURGICAL_GRADIENTS,
   NEUTRAL_COLORS,
@@ -24,6 +26,7 @@ export interface ThemeOptions {
 export interface Theme extends ThemeOptions {
   colors: Record<ColorName, string>;
   gradient: Gradient;
+  badgeGradient: Gradient;
   typography: Typography;
 }
 
@@ -32,17 +35,33 @@ const ACCENT_TINT_OPACITY: Record<ColorScheme, number> = {
   dark: 0.16,
 };
 
+function getAccentTint(
+  liturgicalColor: LiturgicalColor,
+  colorScheme: ColorScheme,
+): string {
+  // The dark gold accent of a white day turns gray when it is thinned over the cool background.
+  if (liturgicalColor === 'white' && colorScheme === 'light') {
+    return applyOpacity(GOLD, 0.4);
+  }
+  return applyOpacity(
+    ACCENT_COLORS[liturgicalColor][colorScheme],
+    ACCENT_TINT_OPACITY[colorScheme],
+  );
+}
+
 export function createTheme(options: ThemeOptions): Theme {
   const { colorScheme, liturgicalColor, isCompact } = options;
   const accent = ACCENT_COLORS[liturgicalColor][colorScheme];
+  const gradient = LITURGICAL_GRADIENTS[liturgicalColor];
   return {
     ...options,
     colors: {
       ...NEUTRAL_COLORS[colorScheme],
       accent,
-      accentTint: applyOpacity(accent, ACCENT_TINT_OPACITY[colorScheme]),
+      accentTint: getAccentTint(liturgicalColor, colorScheme),
     },
-    gradient: LITURGICAL_GRADIENTS[liturgicalColor],
+    gradient,
+    badgeGradient: liturgicalColor === 'white' ? GOLD_GRADIENT : gradient,
     typography: isCompact ? COMPACT_TYPOGRAPHY : TYPOGRAPHY,
   };
 }

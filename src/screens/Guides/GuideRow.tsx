@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Guide } from '../../../libs/common/guides';
-import type { LiturgicalColor } from '../../../libs/common/liturgy';
 import { IconBadge } from '../../../libs/components/IconBadge';
 import { ListRow } from '../../../libs/components/ListRow';
 import {
@@ -12,25 +11,21 @@ import {
 import { useToday } from '../../../libs/providers/CurrentDateProvider';
 import { useTheme } from '../../../libs/providers/ThemeProvider';
 import {
-  GOLD_GRADIENT,
   type Gradient,
   LITURGICAL_GRADIENTS,
   SLATE_GRADIENT,
 } from '../../../libs/styles/colors';
 
-function getBadgeGradient(guide: Guide, dayColor: LiturgicalColor): Gradient {
+function getBadgeGradient(guide: Guide, dayGradient: Gradient): Gradient {
   if (guide.isSafety) {
     return LITURGICAL_GRADIENTS.red;
   }
-  if (guide.category === 'household') {
-    return SLATE_GRADIENT;
-  }
-  return dayColor === 'white' ? GOLD_GRADIENT : LITURGICAL_GRADIENTS[dayColor];
+  return guide.category === 'household' ? SLATE_GRADIENT : dayGradient;
 }
 
 export function GuideRow({ guide }: { guide: Guide }): ReactNode {
   const { t } = useTranslation('guides');
-  const { liturgicalColor } = useTheme();
+  const { badgeGradient } = useTheme();
   const navigation = useNavigation();
   const today = useToday();
 
@@ -45,7 +40,7 @@ export function GuideRow({ guide }: { guide: Guide }): ReactNode {
       leading={
         <IconBadge
           icon={guide.icon}
-          gradient={getBadgeGradient(guide, liturgicalColor)}
+          gradient={getBadgeGradient(guide, badgeGradient)}
         />
       }
       onPress={() => navigation.navigate('GuideDetail', { guideId: guide.id })}

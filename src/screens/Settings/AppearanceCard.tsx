@@ -17,7 +17,7 @@ import { SPACING } from '../../../libs/styles/layout';
 
 export function AppearanceCard(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
-  const { gradient } = useTheme();
+  const { badgeGradient } = useTheme();
   const save = useSave();
   const { calendarRegion, themePreference } = useAppSelector(selectSettings);
   const [isRegionDialogOpen, setIsRegionDialogOpen] = useState(false);
@@ -33,7 +33,7 @@ export function AppearanceCard(): ReactNode {
       <ListRow
         title={t('common:churchCalendar')}
         subtitle={getRegionName(calendarRegion)}
-        leading={<IconBadge icon="earth" gradient={gradient} />}
+        leading={<IconBadge icon="earth" gradient={badgeGradient} />}
         onPress={() => setIsRegionDialogOpen(true)}
         style={styles.regionRow}
       />
