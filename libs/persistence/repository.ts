@@ -25,9 +25,7 @@ export interface LoadResult {
 /** Reads and writes collections. Call it only from inside the write queue. */
 export interface Repository {
   loadData(): Promise<LoadResult>;
-  /** Throws unless each of `keys` was read, and was written by a schema version that this app supports. */
-  assertLoaded(keys: CollectionKey[]): void;
-  /** Writes `changes` and `corruptData` in one transaction. */
+  /** Writes `changes` and `corruptData` in one transaction. Rejects for a collection that was not loaded. */
   writeChanges(
     changes: Partial<UserData>,
     corruptData?: CorruptData,
@@ -130,7 +128,6 @@ export function createRepository(storage: Storage, clock: Clock): Repository {
 
   return {
     loadData,
-    assertLoaded,
     writeChanges,
     readCorruptData,
     deleteAllData,

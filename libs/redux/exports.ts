@@ -11,19 +11,8 @@ import {
   formatRuleHistoryExport,
   getFallbackEntryTitles,
 } from '../localization/exportLabels';
-import { selectStorageStatus } from './storage';
+import { selectAreCollectionsLoaded } from './storage';
 import type { AppThunk, RootState } from './store';
-
-/** False when one of `keys` is shown as empty although it may hold data. */
-export function selectAreCollectionsLoaded(
-  state: RootState,
-  keys: readonly CollectionKey[],
-): boolean {
-  const { unreadableKeys, hasNewerSchemaVersion } = selectStorageStatus(state);
-  return (
-    !hasNewerSchemaVersion && !keys.some(key => unreadableKeys.includes(key))
-  );
-}
 
 /** Throws unless each of `keys` was loaded, so that an incomplete file is never written. */
 export function getCompleteData<Key extends CollectionKey>(

@@ -3,6 +3,7 @@ import type { CommitmentInput, LifeStage } from '../common/models';
 import { setRule } from '../core/rule/ruleChanges';
 import { commitChanges } from './commitChanges';
 import { selectSettings } from './settings';
+import { selectAreCollectionsLoaded } from './storage';
 import type { AppThunk, RootState } from './store';
 
 export interface OnboardingInput {
@@ -14,17 +15,13 @@ export interface OnboardingInput {
 /** `unavailable` means that a profile may be stored although none was loaded, so onboarding must not start. */
 export type ProfileStatus = 'present' | 'absent' | 'unavailable';
 
-export function selectProfileStatus({
-  data,
-  storage,
-}: RootState): ProfileStatus {
-  if (data.profile) {
+export function selectProfileStatus(state: RootState): ProfileStatus {
+  if (state.data.profile) {
     return 'present';
   }
-  const { unreadableKeys, hasNewerSchemaVersion } = storage.status;
-  return unreadableKeys.includes('profile') || hasNewerSchemaVersion
-    ? 'unavailable'
-    : 'absent';
+  return selectAreCollectionsLoaded(state, ['profile'])
+    ? 'absent'
+    : 'unavailable';
 }
 
 /** Without a profile, returns the stage that hides the most content. */

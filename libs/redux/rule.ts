@@ -12,6 +12,7 @@ import {
   setRule,
 } from '../core/rule/ruleChanges';
 import { commitChanges } from './commitChanges';
+import { selectAreCollectionsLoaded } from './storage';
 import type { AppThunk, RootState } from './store';
 
 export function selectCommitments(state: RootState): Commitment[] {
@@ -36,11 +37,8 @@ export const selectActiveCommitments = createSelector(
 
 /** True when damaged data left too few commitments. A rule that could not be loaded is not incomplete. */
 export function selectIsRuleIncomplete(state: RootState): boolean {
-  const { unreadableKeys, hasNewerSchemaVersion } = state.storage.status;
-  const isRuleLoaded =
-    !hasNewerSchemaVersion && !unreadableKeys.includes('commitments');
   return (
-    isRuleLoaded &&
+    selectAreCollectionsLoaded(state, ['commitments']) &&
     selectActiveCommitments(state).length < MIN_ACTIVE_COMMITMENT_COUNT
   );
 }

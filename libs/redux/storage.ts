@@ -1,3 +1,4 @@
+import type { CollectionKey } from '../common/models';
 import type { StorageStatus } from '../persistence/repository';
 import { EMPTY_USER_DATA } from '../persistence/schemas';
 import { commitChanges } from './commitChanges';
@@ -11,6 +12,17 @@ export function selectIsLoaded(state: RootState): boolean {
 
 export function selectStorageStatus(state: RootState): StorageStatus {
   return state.storage.status;
+}
+
+/** False when one of `keys` is shown as empty although it may hold data. */
+export function selectAreCollectionsLoaded(
+  state: RootState,
+  keys: readonly CollectionKey[],
+): boolean {
+  const { unreadableKeys, hasNewerSchemaVersion } = selectStorageStatus(state);
+  return (
+    !hasNewerSchemaVersion && !keys.some(key => unreadableKeys.includes(key))
+  );
 }
 
 /** Reads every collection. It runs in the write queue, so no write overlaps it. */

@@ -14,7 +14,7 @@ import { formatHistoryPeriod } from '../../../libs/localization/periodLabels';
 import { useToday } from '../../../libs/providers/CurrentDateProvider';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectCheckIns } from '../../../libs/redux/rule';
-import { selectStorageStatus } from '../../../libs/redux/storage';
+import { selectAreCollectionsLoaded } from '../../../libs/redux/storage';
 import { SPACING } from '../../../libs/styles/layout';
 import { ClosedPeriodRow } from './ClosedPeriodRow';
 
@@ -29,7 +29,9 @@ export function ClosedPeriodList({
   const { frequency } = commitment;
   const today = useToday();
   const checkIns = useAppSelector(selectCheckIns);
-  const { unreadableKeys } = useAppSelector(selectStorageStatus);
+  const areCheckInsLoaded = useAppSelector(state =>
+    selectAreCollectionsLoaded(state, ['checkins']),
+  );
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const periods = useMemo(
     () => listClosedPeriods(commitment, checkIns, today, maxCount),
@@ -53,7 +55,7 @@ export function ClosedPeriodList({
   return (
     <MonthList
       // Without the check-ins, every period would be reported as not kept.
-      items={unreadableKeys.includes('checkins') ? [] : periods}
+      items={areCheckInsLoaded ? periods : []}
       getDate={period => period.startDate}
       titleDateStyle={frequency === 'daily' ? 'monthYear' : 'year'}
       renderRow={period => (

@@ -6,12 +6,9 @@ import { IconBadge } from '../../../libs/components/IconBadge';
 import { ListRow } from '../../../libs/components/ListRow';
 import { useTheme } from '../../../libs/providers/ThemeProvider';
 import { useSave } from '../../../libs/providers/useSave';
-import {
-  exportJournal,
-  exportRuleHistory,
-  selectAreCollectionsLoaded,
-} from '../../../libs/redux/exports';
+import { exportJournal, exportRuleHistory } from '../../../libs/redux/exports';
 import { useAppSelector } from '../../../libs/redux/hooks';
+import { selectAreCollectionsLoaded } from '../../../libs/redux/storage';
 import type { AppThunk } from '../../../libs/redux/store';
 import { SLATE_GRADIENT } from '../../../libs/styles/colors';
 import { usePendingTask } from '../shared/usePendingTask';
