@@ -1,5 +1,5 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
-import { DEFAULT_DATE } from '../test/builders';
+import { buildUserData, DEFAULT_DATE } from '../test/builders';
 
 export const STANDARD_PHONE = {
   viewport: { width: 390, height: 844 },
@@ -55,4 +55,24 @@ export function pressControl(
   name: string | RegExp,
 ) {
   return page.getByRole(role, { name, exact: true }).click();
+}
+
+export async function pressButtons(
+  page: Page,
+  ...names: Array<string | RegExp>
+) {
+  for (const name of names) {
+    await pressControl(page, 'button', name);
+  }
+}
+
+/** Fills the preview's storage before its first launch. A reload keeps what the app wrote. */
+export function storeUserData(page: Page, overrides = {}) {
+  return page.addInitScript(data => {
+    if (localStorage.length === 0) {
+      Object.entries(data).forEach(([key, value]) =>
+        localStorage.setItem(key, JSON.stringify(value)),
+      );
+    }
+  }, buildUserData(overrides));
 }

@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { openApp, pressControl, test } from './fixtures';
-import { storeUserData } from './ruleSteps';
+import { openApp, pressControl, test, storeUserData } from './fixtures';
 
 /** The part of a 360 x 640 screen that an open keyboard leaves. */
 const KEYBOARD_VIEWPORT = { width: 360, height: 370 };

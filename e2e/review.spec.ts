@@ -1,13 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildRule } from '../test/builders';
-import { openApp, test } from './fixtures';
-import {
-  openReview,
-  openRule,
-  pressButtons,
-  selectChoice,
-  storeUserData,
-} from './ruleSteps';
+import { openApp, test, pressButtons, storeUserData } from './fixtures';
+import { openReview, openRule, selectChoice } from './ruleSteps';
 
 const SUNDAY = '2025-07-13';
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildCheckIns, buildRule } from '../test/builders';
-import { openApp, SMALL_PHONE, test } from './fixtures';
-import { openRule, storeUserData } from './ruleSteps';
+import { openApp, SMALL_PHONE, test, storeUserData } from './fixtures';
+import { openRule } from './ruleSteps';
 
 test('acceptance check 5: a ten-day-old commitment reads "Kept 5 of the last 7 days"', async ({
   page,

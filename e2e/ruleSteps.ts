@@ -1,15 +1,5 @@
 import type { Page } from '@playwright/test';
-import { buildUserData } from '../test/builders';
-import { pressControl } from './fixtures';
-
-export async function pressButtons(
-  page: Page,
-  ...names: Array<string | RegExp>
-) {
-  for (const name of names) {
-    await pressControl(page, 'button', name);
-  }
-}
+import { pressButtons, pressControl } from './fixtures';
 
 /** Opens the Rule tab, then presses the buttons in order. */
 export async function openRule(
@@ -33,15 +23,4 @@ export function selectChoice(
     .getByRole('radiogroup', { name: commitmentText })
     .getByRole('radio', { name: choice })
     .click();
-}
-
-/** Fills the preview's storage before its first launch. A reload keeps what the app wrote. */
-export function storeUserData(page: Page, overrides = {}) {
-  return page.addInitScript(data => {
-    if (localStorage.length === 0) {
-      Object.entries(data).forEach(([key, value]) =>
-        localStorage.setItem(key, JSON.stringify(value)),
-      );
-    }
-  }, buildUserData(overrides));
 }

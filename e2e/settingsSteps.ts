@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import backupVersion1 from '../test/fixtures/backupVersion1.json';
-import { pressControl } from './fixtures';
+import { pressButtons, pressControl } from './fixtures';
 
 export const BACKUP_CONTENTS = JSON.stringify(backupVersion1);
 
@@ -9,9 +9,7 @@ export async function openSettings(
   page: Page,
   ...names: Array<string | RegExp>
 ) {
-  for (const name of ['Settings', ...names]) {
-    await pressControl(page, 'button', name);
-  }
+  await pressButtons(page, 'Settings', ...names);
 }
 
 /** Starts on the Backup screen or the first step of onboarding. */

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { openReview, pressButtons, selectChoice } from '../ruleSteps';
+import { pressButtons } from '../fixtures';
+import { openReview, selectChoice } from '../ruleSteps';
 import type { ScreenState } from './screenState';
 
 /** Returns the state that `editReview` reaches from a review opened on a Sunday. */

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { pressControl } from '../fixtures';
-import { openRule, pressButtons } from '../ruleSteps';
+import { pressControl, pressButtons } from '../fixtures';
+import { openRule } from '../ruleSteps';
 import type { ScreenState } from './screenState';
 
 /** Returns the state that pressing `buttonNames` reaches from the Rule tab. */
