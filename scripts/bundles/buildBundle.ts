@@ -3,9 +3,9 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
 import type { Bundle } from './bundleRules';
 
-const HERMESC_DIRECTORY =
+export const HERMES_PLATFORM_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
-const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMES_PLATFORM_DIRECTORY}/hermesc`;
 
 function runCommand(executablePath: string, args: string[]): void {
   execFileSync(executablePath, args, {
@@ -13,9 +13,21 @@ function runCommand(executablePath: string, args: string[]): void {
   });
 }
 
-/** Builds a release bundle in `build/<platform>` with the Metro and hermesc flags that Gradle and Xcode use. */
-export function buildBundle(platform: string): Bundle {
-  const outputDirectory = `build/${platform}`;
+interface BuildOptions {
+  entryPath?: string;
+  outputDirectory?: string;
+  hermescPath?: string;
+}
+
+/** Builds a release bundle with the Metro and hermesc flags that Gradle and Xcode use. The default is the app. */
+export function buildBundle(
+  platform: string,
+  {
+    entryPath = 'index.js',
+    outputDirectory = `build/${platform}`,
+    hermescPath = HERMESC_PATH,
+  }: BuildOptions = {},
+): Bundle & { bytecodePath: string } {
   const bundlePath = `${outputDirectory}/main.jsbundle`;
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${outputDirectory}/main.hbc`;
@@ -24,14 +36,14 @@ export function buildBundle(platform: string): Bundle {
   runCommand('node_modules/.bin/react-native', [
     'bundle',
     `--platform=${platform}`,
-    '--entry-file=index.js',
+    `--entry-file=${entryPath}`,
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${outputDirectory}`,
   ]);
-  runCommand(HERMESC_PATH, [
+  runCommand(hermescPath, [
     '-emit-binary',
     '-O',
     '-w',
@@ -45,6 +57,7 @@ export function buildBundle(platform: string): Bundle {
   );
   return {
     sourcePaths: sourceMap.sources.map(source => relative('.', source)),
+    bytecodePath,
     bytecodeByteCount: statSync(bytecodePath).size,
   };
 }
