@@ -7,8 +7,7 @@ export function formatJournalExport(
   entries: JournalEntry[],
   fallbackTitles: Record<EntryKind, string>,
 ): string {
-  // The first reversal keeps entries with equal timestamps in stored order.
-  return sortNewestFirst([...entries].reverse())
+  return sortNewestFirst(entries)
     .reverse()
     .map(({ date, kind, title = '', body }) => {
       const heading = replaceLineBreaks(title).trim() || fallbackTitles[kind];

@@ -108,4 +108,16 @@ describe('sortNewestFirst', () => {
       'late',
     ]);
   });
+
+  it('puts the later stored entry first when timestamps are equal', () => {
+    const journal = [
+      buildLongEntry({ id: 'first' }),
+      buildLongEntry({ id: 'second' }),
+    ];
+
+    expect(sortNewestFirst(journal).map(entry => entry.id)).toEqual([
+      'second',
+      'first',
+    ]);
+  });
 });

@@ -85,14 +85,16 @@ export function upsertEntry(
 }
 
 function compareNewestFirst(first: JournalEntry, second: JournalEntry): number {
-  const field = first.date === second.date ? 'createdAt' : 'date';
-  if (first[field] === second[field]) {
-    return 0;
+  if (first.date !== second.date) {
+    return first.date < second.date ? 1 : -1;
   }
-  return first[field] < second[field] ? 1 : -1;
+  if (first.createdAt !== second.createdAt) {
+    return first.createdAt < second.createdAt ? 1 : -1;
+  }
+  return 0;
 }
 
-/** Sorts by `date`, then `createdAt`, both descending. */
+/** Sorts by `date`, then `createdAt`, then stored order, all descending. */
 export function sortNewestFirst(journal: JournalEntry[]): JournalEntry[] {
-  return [...journal].sort(compareNewestFirst);
+  return [...journal].reverse().sort(compareNewestFirst);
 }
