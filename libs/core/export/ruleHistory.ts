@@ -9,6 +9,7 @@ import {
 } from '../date/localDate';
 import { listActiveCommitments } from '../rule/commitments';
 import { getKeptPeriodKeys } from '../rule/evidence';
+import { groupBy } from './groupBy';
 
 export const RULE_HISTORY_KEYS = [
   'commitments',
@@ -61,18 +62,28 @@ export function listCommitmentRecords({
   checkins,
   reviews,
 }: RuleData): CommitmentRecord[] {
-  const decisions = listDecisions(reviews);
+  const checkInsByCommitment = groupBy(
+    checkins,
+    checkIn => checkIn.commitmentId,
+  );
+  const decisionsByCommitment = groupBy(
+    listDecisions(reviews),
+    decision => decision.commitmentId,
+  );
   return [
     ...listActiveCommitments(commitments),
     ...commitments.filter(({ status }) => status === 'archived'),
   ].map(commitment => ({
     commitment,
     successor: commitments.find(({ id }) => id === commitment.replacedById),
-    keptDates: [...getKeptPeriodKeys(checkins, commitment.id)]
+    keptDates: [
+      ...getKeptPeriodKeys(
+        checkInsByCommitment.get(commitment.id) ?? [],
+        commitment.id,
+      ),
+    ]
       .flatMap(periodKey => parsePeriodKey(periodKey) ?? [])
       .sort(),
-    decisions: decisions.filter(
-      ({ commitmentId }) => commitmentId === commitment.id,
-    ),
+    decisions: decisionsByCommitment.get(commitment.id) ?? [],
   }));
 }
