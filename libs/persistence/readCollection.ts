@@ -42,9 +42,16 @@ function parseCollection(key: CollectionKey, rawValue: string): ReadResult {
     return damagedResult;
   }
   const validRecords = value.filter(record => v.is(schema, record));
-  return validRecords.length === value.length
-    ? { key, value, status: 'valid' }
-    : { ...damagedResult, value: validRecords };
+  if (validRecords.length === value.length) {
+    return { key, value, status: 'valid' };
+  }
+  // A copy of the valid records would keep their text after the user deletes them.
+  const invalidRecords = value.filter(record => !v.is(schema, record));
+  return {
+    ...damagedResult,
+    value: validRecords,
+    rawValue: JSON.stringify(invalidRecords),
+  };
 }
 
 /** Never rejects: a failure is reported in `status`. */

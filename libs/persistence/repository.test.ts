@@ -5,6 +5,7 @@ import {
   buildUserData,
 } from '../../test/builders';
 import { FakeStorage } from '../../test/fakes/fakeStorage';
+import { buildLongEntry } from '../../test/journalBuilders';
 import { matchRejection } from '../../test/rejections';
 import { createRepository } from './repository';
 
@@ -137,6 +138,16 @@ describe('when a value is damaged', () => {
       [{ journal: '[]', [CORRUPT_JOURNAL_KEY]: '[{' }],
       [{ journal: '[]' }],
     ]);
+  });
+
+  it('copies only the invalid records of a parseable collection', async () => {
+    const { repository } = await loadRepository({
+      journal: [buildLongEntry(), { body: 'No date.' }],
+    });
+
+    expect(await repository.readCorruptData()).toEqual({
+      [CORRUPT_JOURNAL_KEY]: '[{"body":"No date."}]',
+    });
   });
 
   it('still copies the raw value after a failed write', async () => {
