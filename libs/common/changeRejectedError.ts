@@ -6,6 +6,7 @@ export type RejectionReason =
   | 'commitmentTextTooLong'
   | 'duplicateCommitment'
   | 'commitmentArchived'
+  | 'commitmentNotStarted'
   | 'periodLocked'
   | 'reviewNotDue'
   | 'exportIncomplete'

@@ -83,3 +83,13 @@ it('moves a future start date back to the day that is checked', () => {
       .startDate,
   ).toBe('2027-01-04');
 });
+
+it('refuses a date further before the start than a time zone can explain', () => {
+  const data = buildUserData({
+    commitments: buildRule(3, { startDate: '2027-01-07' }),
+  });
+
+  expect(() => toggleCheckIn(data, 'offering', '2027-01-04', context)).toThrow(
+    matchRejection('commitmentNotStarted'),
+  );
+});

@@ -1,9 +1,13 @@
 import { ChangeRejectedError } from '../../common/changeRejectedError';
 import type { PeriodKey } from '../../common/dateTypes';
 import type { ChangeContext, CheckIn, UserData } from '../../common/models';
+import { countDaysBetween } from '../date/localDate';
 import { getPeriodKey } from '../date/period';
 import { getActiveCommitment } from './commitments';
 import { EDITABLE_PERIOD_COUNT, listWindowPeriods } from './evidence';
+
+/** Between UTC+14 and UTC-12. A greater difference comes from a wrong clock. */
+const MAX_TIME_ZONE_DAY_DIFFERENCE = 2;
 
 function invertCheckIn(
   checkIns: CheckIn[],
@@ -39,6 +43,15 @@ export function toggleCheckIn(
   context: ChangeContext,
 ): Partial<UserData> {
   const commitment = getActiveCommitment(commitments, commitmentId);
+  if (
+    countDaysBetween(context.today, commitment.startDate) >
+    MAX_TIME_ZONE_DAY_DIFFERENCE
+  ) {
+    throw new ChangeRejectedError(
+      'commitmentNotStarted',
+      `today "${context.today}" is before startDate "${commitment.startDate}"`,
+    );
+  }
   const editableKeys = listWindowPeriods(commitment, context.today)
     .slice(0, EDITABLE_PERIOD_COUNT)
     .map(period => period.key);

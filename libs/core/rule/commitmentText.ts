@@ -6,8 +6,12 @@ import {
 import type { CommitmentInput } from '../../common/models';
 import { getTextLength } from '../text/text';
 
+/** Removes zero-width spaces and collapses whitespace, both of which come with pasted text. */
 export function normalizeCommitmentText(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text
+    .replace(/[\u200b\u2060]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 export function getCommitmentTextLength(text: string): number {

@@ -12,7 +12,7 @@ describe('listClosedPeriods', () => {
   it('lists the periods between the start and the two editable ones', () => {
     const commitment = buildCommitment({
       frequency: 'weekly',
-      startDate: '2026-12-27',
+      startDate: '2026-12-21',
     });
 
     expect(
@@ -51,4 +51,16 @@ describe('listClosedPeriods', () => {
       '2025-04-20 kept',
     ]);
   });
+});
+
+it('does not report the partial first week as a miss', () => {
+  const commitment = buildCommitment({
+    frequency: 'weekly',
+    startDate: '2027-01-10',
+  });
+
+  expect(listClosedPeriods(commitment, [], '2027-01-25', 10)).toMatchObject([
+    { key: '2027-W02', outcome: 'notKept' },
+    { key: '2027-W01', outcome: 'started' },
+  ]);
 });

@@ -3,8 +3,8 @@ import type { CheckIn, Commitment } from '../../common/models';
 import { listPeriods, type Period } from '../date/period';
 import { EDITABLE_PERIOD_COUNT, getKeptPeriodKeys } from './evidence';
 
-/** `archived` is the unchecked period in which the commitment ended. It was unfinished, so it is not a miss. */
-export type PeriodOutcome = 'kept' | 'notKept' | 'archived';
+/** `started` and `archived` are unchecked periods that the commitment covered only in part, so neither is a miss. */
+export type PeriodOutcome = 'kept' | 'notKept' | 'started' | 'archived';
 
 export interface ClosedPeriod extends Period {
   outcome: PeriodOutcome;
@@ -34,7 +34,10 @@ export function listClosedPeriods(
     if (keptPeriodKeys.has(period.key)) {
       return 'kept';
     }
-    return status === 'archived' && index === 0 ? 'archived' : 'notKept';
+    if (status === 'archived' && index === 0) {
+      return 'archived';
+    }
+    return period.startDate < startDate ? 'started' : 'notKept';
   }
 
   return periods.map((period, index) => ({

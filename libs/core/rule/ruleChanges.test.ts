@@ -45,6 +45,7 @@ describe('addCommitment', () => {
   });
 
   it.each([
+    ['\u200b\u200b\u200b', 'commitmentTextTooShort'],
     [' ab ', 'commitmentTextTooShort'],
     ['a'.repeat(81), 'commitmentTextTooLong'],
     ['morning  OFFERING', 'duplicateCommitment'],
