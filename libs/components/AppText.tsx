@@ -2,8 +2,16 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useTheme } from '../providers/ThemeProvider';
 import type { ColorName } from '../styles/theme';
-import { LIMITED_FONT_SCALE, type TextVariant } from '../styles/typography';
+import {
+  LIMITED_FONT_SCALE,
+  MAX_FONT_SCALE,
+  type TextVariant,
+} from '../styles/typography';
 
+/** Android limits the scale of the font size but not of a set line height. */
+const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
+
+/** `testID` identifies this text to renderers that do not implement `maxFontSizeMultiplier`. */
 export const SCALE_LIMITED_TEXT_PROPS = {
   maxFontSizeMultiplier: LIMITED_FONT_SCALE,
   testID: 'scale-limited-text',
@@ -23,12 +31,18 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors, typography } = useTheme();
+  const { colors, typography, isLargeText } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...(isScaleLimited && SCALE_LIMITED_TEXT_PROPS)}
       {...textProps}
-      style={[typography[variant], { color: colors[color] }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        style,
+        isScaleLimited && isLargeText && NATURAL_LINE_HEIGHT,
+      ]}
     />
   );
 }

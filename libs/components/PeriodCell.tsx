@@ -5,17 +5,20 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** Exceeds the minimum target size and fits "Today" at the limited font scale. */
-const WIDE_CELL_MIN_WIDTH = 50;
+/** Seven days fit one line in a window of 320 pt. */
+const CELL_BASIS = 27;
+
+/** Exceeds the minimum target size and fits "Today". */
+const WIDE_CELL_BASIS = 45;
 
 /** Wraps seven days onto two lines on a phone. */
-const LARGE_TEXT_CELL_MIN_WIDTH = 70;
+const LARGE_TEXT_CELL_BASIS = 70;
 
 interface PeriodCellProps {
   label: string;
   screenReaderLabel: string;
   isKept: boolean;
-  isCurrent: boolean;
+  isWide: boolean;
   /** Makes the cell an outlined checkbox. */
   onToggle?: () => void;
 }
@@ -44,7 +47,7 @@ export function PeriodCell({
   label,
   screenReaderLabel,
   isKept,
-  isCurrent,
+  isWide,
   onToggle,
 }: PeriodCellProps): ReactNode {
   const { colors } = useTheme();
@@ -52,7 +55,7 @@ export function PeriodCell({
   const style = [
     styles.cell,
     isKept ? styles.kept : styles.unchecked,
-    (isCurrent || onToggle) && styles.wide,
+    isWide && styles.wide,
   ];
   const uncheckedIcon = onToggle ? 'circle-outline' : 'circle-small';
   const content = (
@@ -98,18 +101,20 @@ export function UpcomingPeriodCell({ label }: { label: string }): ReactNode {
 
 const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: isLargeText ? LARGE_TEXT_CELL_BASIS : CELL_BASIS,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minWidth: isLargeText ? LARGE_TEXT_CELL_MIN_WIDTH : 0,
+    // Yoga, unlike CSS, adds the flex share on top of a minimum width.
+    minWidth: 0,
     minHeight: 48,
     paddingVertical: 5,
     borderRadius: 12,
   },
   kept: { backgroundColor: colors.accentTint },
   unchecked: { backgroundColor: colors.inputBackground },
-  wide: isLargeText ? {} : { minWidth: WIDE_CELL_MIN_WIDTH },
+  wide: isLargeText ? {} : { flexBasis: WIDE_CELL_BASIS },
   editable: { borderWidth: 1.5, borderColor: colors.accent },
   upcoming: {
     borderWidth: 1,

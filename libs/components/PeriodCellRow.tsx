@@ -45,7 +45,7 @@ export function PeriodCellRow({
         label={getPeriodCellLabel(frequency, period, index)}
         screenReaderLabel={labelParts.join(', ')}
         isKept={isKept}
-        isCurrent={index === 0}
+        isWide={frequency === 'daily' && (index === 0 || isEditable)}
         onToggle={isEditable ? () => onToggle(key) : undefined}
       />
     );

@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { createStylesHook, useTheme } from '../providers/ThemeProvider';
 import { MIN_TARGET_SIZE, RADIUS } from '../styles/layout';
+import { MAX_FONT_SCALE } from '../styles/typography';
 import { AppText } from './AppText';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 
@@ -39,6 +40,7 @@ export function TextField({
         cursorColor={colors.accent}
         keyboardAppearance={colorScheme}
         autoComplete="off"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);

@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-export const SPACING = { gutter: 16, gap: 12, cardPadding: 18 };
+export const SPACING = { gutter: 16, gap: 12, cardPadding: 18, headerTop: 4 };
 
 export const RADIUS = {
   dayCard: 28,

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 /** PostScript names. A font is selected by name alone, because Android ignores the file once a weight or style is set. */
 export const FONTS = {
@@ -11,6 +11,9 @@ export const FONTS = {
   serifSemibold: 'SourceSerif4-SemiBold',
 };
 
+/** The largest system font scale that the layouts are built for. iOS offers up to 3.6. */
+export const MAX_FONT_SCALE = 2;
+
 /** The largest system font scale for text that cannot wrap: the header, the tab bar and grid cells. */
 export const LIMITED_FONT_SCALE = 1.3;
 
@@ -19,7 +22,15 @@ function createTextStyle(
   fontSize: number,
   lineHeight: number,
 ): TextStyle {
-  return { fontFamily, fontSize, lineHeight };
+  // iOS resolves a name to its family, and picks the upright face unless the style is set.
+  const isStyleRequired =
+    fontFamily === FONTS.serifItalic && Platform.OS === 'ios';
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight,
+    ...(isStyleRequired && { fontStyle: 'italic' }),
+  };
 }
 
 export const TYPOGRAPHY = {
@@ -47,6 +58,7 @@ export const TYPOGRAPHY = {
   longVerse: createTextStyle(FONTS.serif, 17, 23),
   prose: createTextStyle(FONTS.serif, 17, 25),
   prayer: createTextStyle(FONTS.serifItalic, 16, 22),
+  guidePrayer: createTextStyle(FONTS.serifItalic, 18, 26),
   largePrayer: createTextStyle(FONTS.serifItalic, 21, 28),
 } satisfies Record<string, TextStyle>;
 

@@ -37,6 +37,11 @@ export function TabBar({
               role="tab"
               aria-label={t(`tab.${name}`)}
               aria-selected={isSelected}
+              // VoiceOver has no trait for the tab role.
+              accessibilityHint={t('tabHint', {
+                tabNumber: index + 1,
+                tabCount: tabNames.length,
+              })}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >

@@ -52,7 +52,9 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
       onPress={onPress}
       style={styles.cell}
     >
+      {/* Android loses the radius of a flattened view when it gains a color. */}
       <View
+        collapsable={false}
         style={[
           styles.background,
           observance && { backgroundColor: applyOpacity(dayColor, 0.13) },

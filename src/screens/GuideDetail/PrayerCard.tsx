@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import type { GuidePrayer } from '../../../libs/common/guides';
 import { AppText } from '../../../libs/components/AppText';
 import { Card } from '../../../libs/components/Card';
-import { FONTS } from '../../../libs/styles/typography';
 
 export function PrayerCard({ prayer }: { prayer: GuidePrayer }): ReactNode {
   return (
@@ -11,9 +10,7 @@ export function PrayerCard({ prayer }: { prayer: GuidePrayer }): ReactNode {
       <AppText role="heading" variant="overline" color="accent">
         {prayer.title}
       </AppText>
-      <AppText variant="verse" style={styles.text}>
-        {prayer.text}
-      </AppText>
+      <AppText variant="guidePrayer">{prayer.text}</AppText>
       <AppText variant="caption" color="mutedText">
         {prayer.attribution}
       </AppText>
@@ -24,5 +21,4 @@ export function PrayerCard({ prayer }: { prayer: GuidePrayer }): ReactNode {
 const styles = StyleSheet.create({
   // The negative margin cancels the inset of the section, so the card is as wide as every other.
   card: { gap: 8, marginHorizontal: -6 },
-  text: { fontFamily: FONTS.serifItalic, lineHeight: 26 },
 });

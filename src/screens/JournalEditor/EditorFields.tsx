@@ -11,6 +11,7 @@ import {
   createStylesHook,
   useTheme,
 } from '../../../libs/providers/ThemeProvider';
+import { MAX_FONT_SCALE } from '../../../libs/styles/typography';
 import type { DraftForm } from '../shared/drafts/useDraft';
 
 /**
@@ -29,6 +30,7 @@ export function EditorFields({ form }: { form: DraftForm }): ReactNode {
   );
   const inputProps: TextInputProps = {
     multiline: true,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
     autoComplete: 'off',
     placeholderTextColor: colors.mutedText,
     cursorColor: colors.accent,
