@@ -9,6 +9,7 @@ import type { Services } from './libs/common/services';
 import { i18n } from './libs/localization/i18n';
 import { CurrentDateProvider } from './libs/providers/CurrentDateProvider';
 import { DayThemeProvider } from './libs/providers/DayThemeProvider';
+import { DoubleTapProvider } from './libs/providers/DoubleTapProvider';
 import { DraftAutosave } from './libs/providers/DraftAutosave';
 import { ReduceMotionProvider } from './libs/providers/ReduceMotionProvider';
 import { ServicesProvider } from './libs/providers/ServicesProvider';
@@ -29,17 +30,19 @@ export function App({ services }: { services: Services }): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StoreProvider>
             <DraftAutosave />
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              <CurrentDateProvider>
-                <DayThemeProvider>
-                  <ReduceMotionProvider>
-                    <ToastProvider>
-                      <RootNavigator />
-                    </ToastProvider>
-                  </ReduceMotionProvider>
-                </DayThemeProvider>
-              </CurrentDateProvider>
-            </ErrorBoundary>
+            <DoubleTapProvider>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <CurrentDateProvider>
+                  <DayThemeProvider>
+                    <ReduceMotionProvider>
+                      <ToastProvider>
+                        <RootNavigator />
+                      </ToastProvider>
+                    </ReduceMotionProvider>
+                  </DayThemeProvider>
+                </CurrentDateProvider>
+              </ErrorBoundary>
+            </DoubleTapProvider>
           </StoreProvider>
         </SafeAreaProvider>
       </I18nextProvider>

@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../App';
 import type { TabParamList } from '../libs/common/routes';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../libs/providers/DoubleTapProvider';
 import {
   createFakeServices,
   type FakeServiceOptions,
@@ -15,6 +16,18 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Simulated presses share one position, so the system time moves between them to keep two from being a double tap. */
+function createUser() {
+  const user = userEvent.setup();
+  return {
+    ...user,
+    press: element => {
+      jest.setSystemTime(Date.now() + DOUBLE_TAP_TIMEOUT_MS);
+      return user.press(element);
+    },
+  };
+}
+
 /** Launches the whole App on fake services and fake timers. */
 export async function renderApp({
   initialTab,
@@ -22,7 +35,7 @@ export async function renderApp({
 }: RenderAppOptions = {}) {
   jest.useFakeTimers();
   const services = createFakeServices(serviceOptions);
-  const user = userEvent.setup();
+  const user = createUser();
 
   async function launchApp() {
     render(<App services={services} />);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -14,14 +13,18 @@ import { createStylesHook } from '../providers/ThemeProvider';
 import { CONTENT_COLUMN, RADIUS, SPACING } from '../styles/layout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ResetButton } from './ResetButton';
 import { ToastHost } from './ToastHost';
+import { Touchable } from './Touchable';
 
 type BottomDialogProps = PropsWithChildren<{
   title: string;
   message?: string;
   /** Fields and buttons under `children`. Unlike `children`, they are inset from the edges of the card. */
   footer?: ReactNode;
-  /** Called by the close button, the scrim, Android's back button and the VoiceOver escape gesture. */
+  /** Focus a field here, because `autoFocus` in a modal does not open Android's keyboard. */
+  onShow?: () => void;
+  /** Called by the close button, the scrim, Reset, Android's back button and the VoiceOver escape gesture. */
   onClose: () => void;
 }>;
 
@@ -30,6 +33,7 @@ export function BottomDialog({
   title,
   message,
   footer,
+  onShow,
   onClose,
   children,
 }: BottomDialogProps): ReactNode {
@@ -44,21 +48,26 @@ export function BottomDialog({
       navigationBarTranslucent
       aria-label={title}
       animationType={animationType}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.overlay, { paddingTop: insets.top }]}
       >
         <View style={styles.scrimArea}>
-          <Pressable
+          <Touchable
             aria-hidden
             accessible={false}
             tabIndex={-1}
             onPress={onClose}
             style={StyleSheet.absoluteFill}
           />
+          <View style={styles.resetRow}>
+            <ResetButton onOpen={onClose} />
+          </View>
           <ToastHost />
         </View>
         <View
@@ -105,6 +114,13 @@ const useStyles = createStylesHook(({ colors }) => ({
   overlay: { flex: 1, backgroundColor: colors.scrim },
   // The minimum height leaves room for a toast above the tallest card.
   scrimArea: { flexGrow: 1, minHeight: 76 },
+  // Covers the Reset button of the header, which is under the scrim.
+  resetRow: {
+    ...CONTENT_COLUMN,
+    alignItems: 'flex-end',
+    paddingTop: SPACING.headerTop,
+    pointerEvents: 'box-none',
+  },
   column: { ...CONTENT_COLUMN, flexShrink: 1, paddingHorizontal: 10 },
   card: {
     flexShrink: 1,

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, type AppTextProps } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 /** The counter appears at this fraction of the limit. */
 const COUNTER_THRESHOLD = 0.8;
@@ -23,11 +24,7 @@ export function FieldMessage({
     counter !== undefined &&
     counter.length >= counter.limit * COUNTER_THRESHOLD;
 
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
+  useAnnouncement(error);
 
   if (!error && !isCounterVisible) {
     return null;

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { createStylesHook, useTheme } from '../providers/ThemeProvider';
-import { CONTENT_COLUMN } from '../styles/layout';
+import { CONTENT_COLUMN, SPACING } from '../styles/layout';
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { ResetButton } from './ResetButton';
 
 type HeaderProps = PropsWithChildren<{
   title?: string;
@@ -25,11 +25,6 @@ export function Header({
   const { isLargeText } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-
-  function handleResetPress(): void {
-    Keyboard.dismiss();
-    navigation.navigate('Reset');
-  }
 
   return (
     <View style={styles.header}>
@@ -53,14 +48,7 @@ export function Header({
         )}
       </View>
       {children}
-      <Button
-        label={t('reset')}
-        icon="pause-circle-outline"
-        variant="inverse"
-        size="small"
-        isScaleLimited
-        onPress={handleResetPress}
-      />
+      <ResetButton />
     </View>
   );
 }
@@ -71,7 +59,7 @@ const useStyles = createStylesHook(({ isCompact }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingTop: 4,
+    paddingTop: SPACING.headerTop,
     paddingBottom: isCompact ? 6 : 10,
   },
   title: { flex: 1, paddingLeft: 2 },

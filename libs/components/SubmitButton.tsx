@@ -1,5 +1,6 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode } from 'react';
 import { Button, type ButtonProps } from './Button';
+import { usePendingTask } from './usePendingTask';
 
 interface SubmitButtonProps extends Omit<ButtonProps, 'onPress'> {
   onSubmit: () => Promise<unknown>;
@@ -10,19 +11,12 @@ export function SubmitButton({
   onSubmit,
   ...buttonProps
 }: SubmitButtonProps): ReactNode {
-  const isPending = useRef(false);
-
-  async function handlePress(): Promise<void> {
-    if (isPending.current) {
-      return;
-    }
-    isPending.current = true;
-    try {
-      await onSubmit();
-    } finally {
-      isPending.current = false;
-    }
-  }
-
-  return <Button {...buttonProps} onPress={handlePress} />;
+  const { isPending, runTask } = usePendingTask();
+  return (
+    <Button
+      {...buttonProps}
+      aria-busy={isPending}
+      onPress={() => runTask(onSubmit)}
+    />
+  );
 }

@@ -7,6 +7,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { useTapFilter } from '../providers/DoubleTapProvider';
 import { useServices } from '../providers/ServicesProvider';
 import { MIN_TARGET_SIZE } from '../styles/layout';
 
@@ -22,8 +23,12 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const { haptics } = useServices();
+  const acceptTap = useTapFilter();
 
   function handlePress(event: GestureResponderEvent): void {
+    if (!acceptTap(event)) {
+      return;
+    }
     if (role === 'checkbox' || role === 'radio') {
       haptics.triggerLightImpact();
     }

@@ -16,10 +16,15 @@ const DURATION_PER_CHARACTER_MS = 60;
 /** Leaves time to reach the action with a screen reader. */
 const BASE_DURATION_WITH_ACTION_MS = 12_000;
 
+/** The way forward from a refusal. */
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 export interface Toast {
   message: string;
-  /** The way forward from a refusal. */
-  action?: { label: string; onPress: () => void };
+  action?: ToastAction;
 }
 
 interface ToastControls {

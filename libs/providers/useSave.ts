@@ -9,10 +9,12 @@ import { useToast } from './ToastProvider';
 export function useSave(): (thunk: AppThunk) => Promise<boolean> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
 
   return useCallback(
     async thunk => {
+      // An earlier "Try again" must not outlast the retry.
+      hideToast();
       try {
         await dispatch(thunk);
         return true;
@@ -26,6 +28,6 @@ export function useSave(): (thunk: AppThunk) => Promise<boolean> {
         return false;
       }
     },
-    [dispatch, showToast, t],
+    [dispatch, showToast, hideToast, t],
   );
 }

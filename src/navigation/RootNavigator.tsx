@@ -82,10 +82,12 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="About" component={AboutScreen} />
           </>
         )}
+        {/* The key closes Reset when the screens under it are replaced, so it is never the only route. */}
         <Stack.Screen
           name="Reset"
           component={ResetScreen}
-          options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+          navigationKey={profileStatus}
+          options={{ animation: 'fade', gestureEnabled: false }}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -12,12 +12,12 @@ import { PageHeading } from '../../../libs/components/PageHeading';
 import { Screen } from '../../../libs/components/Screen';
 import { ScrollContent } from '../../../libs/components/ScrollContent';
 import { Section } from '../../../libs/components/Section';
+import { usePendingTask } from '../../../libs/components/usePendingTask';
 import { useSave } from '../../../libs/providers/useSave';
 import { exportBackup } from '../../../libs/redux/backup';
 import { SLATE_GRADIENT } from '../../../libs/styles/colors';
 import { SPACING } from '../../../libs/styles/layout';
 import { StorageNotices } from '../shared/StorageNotices';
-import { usePendingTask } from '../shared/usePendingTask';
 
 export function BackupScreen({
   navigation,

@@ -36,9 +36,10 @@ export function CommitmentActions({
     if (activeCount > MIN_ACTIVE_COMMITMENT_COUNT) {
       setIsDialogOpen(true);
     } else {
-      showLimitToast('tooFewCommitments', () =>
-        navigation.navigate('CommitmentEditor', {}),
-      );
+      showLimitToast('tooFewCommitments', {
+        label: t('limitAction.tooFewCommitments'),
+        onPress: () => navigation.navigate('CommitmentEditor', {}),
+      });
     }
   }
 

@@ -2,11 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../libs/components/EmptyState';
 import { Header } from '../../../libs/components/Header';
+import { ListCard } from '../../../libs/components/ListCard';
 import { Screen } from '../../../libs/components/Screen';
 import { ScrollContent } from '../../../libs/components/ScrollContent';
+import { Section } from '../../../libs/components/Section';
 import { SubmitButton } from '../../../libs/components/SubmitButton';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectStorageStatus } from '../../../libs/redux/storage';
+import { DeleteAllRow } from '../shared/DataRows/DeleteAllRow';
+import {
+  JournalExportRow,
+  RuleHistoryExportRow,
+} from '../shared/DataRows/ExportRows';
 import { useRetryLoad } from '../shared/useRetryLoad';
 
 /** Shown instead of onboarding when a stored profile could not be loaded. */
@@ -31,6 +38,15 @@ export function DataUnavailableScreen(): ReactNode {
           >
             <SubmitButton label={t('tryAgain')} onSubmit={retryLoad} />
           </EmptyState>
+        )}
+        {!hasNewerSchemaVersion && (
+          <Section title={t('storageNotice.lastResortTitle')}>
+            <ListCard>
+              <JournalExportRow />
+              <RuleHistoryExportRow />
+              <DeleteAllRow />
+            </ListCard>
+          </Section>
         )}
       </ScrollContent>
     </Screen>

@@ -109,3 +109,11 @@ describe('with five active commitments', () => {
     expect(getTab('Rule')).toBeSelected();
   });
 });
+
+it('hides the limit toast after Back', async () => {
+  const { user } = await addSmokeAlarmCommitment(5);
+
+  await user.press(getButton('Back'));
+
+  expect(screen.queryByText('Open Rule')).toBeNull();
+});

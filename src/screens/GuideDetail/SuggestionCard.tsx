@@ -22,12 +22,14 @@ import {
   selectActiveCommitments,
 } from '../../../libs/redux/rule';
 import { StorageNotices } from '../shared/StorageNotices';
+import { useLimitToast } from '../shared/useLimitToast';
 
 /** Offers the suggested commitment of `guideId`. Renders nothing when the life stage has none. */
 export function SuggestionCard({ guideId }: { guideId: string }): ReactNode {
-  const { t } = useTranslation(['guides', 'common']);
+  const { t } = useTranslation('guides');
   const { colors } = useTheme();
   const { showToast } = useToast();
+  const showLimitToast = useLimitToast();
   const navigation = useNavigation();
   const save = useSave();
   const lifeStage = useAppSelector(selectLifeStage);
@@ -42,9 +44,9 @@ export function SuggestionCard({ guideId }: { guideId: string }): ReactNode {
 
   async function addToRule(input: CommitmentInput): Promise<void> {
     if (activeCommitments.length >= MAX_ACTIVE_COMMITMENT_COUNT) {
-      showToast({
-        message: t('common:rejection.tooManyCommitments'),
-        action: { label: t('suggestion.openRule'), onPress: openRuleTab },
+      showLimitToast('tooManyCommitments', {
+        label: t('suggestion.openRule'),
+        onPress: openRuleTab,
       });
     } else if (await save(saveNewCommitment(input))) {
       showToast({ message: t('suggestion.added') });

@@ -6,17 +6,29 @@ import { ListCard } from '../../../libs/components/ListCard';
 import { Section } from '../../../libs/components/Section';
 import { formatDate } from '../../../libs/localization/formatDate';
 import { useAppSelector } from '../../../libs/redux/hooks';
-import { selectDrafts, selectEntry } from '../../../libs/redux/journal';
+import {
+  selectDrafts,
+  selectHasDraftWriteFailed,
+  selectEntry,
+} from '../../../libs/redux/journal';
 import { EntryRow } from './EntryRow';
 
 function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation('journal');
   const entry = useAppSelector(state => selectEntry(state, draft.id));
+  const hasWriteFailed = useAppSelector(state =>
+    selectHasDraftWriteFailed(state, draft.id),
+  );
   const caption = t('draft.caption', {
     status: t(entry ? 'draft.edit' : 'draft.new'),
     date: formatDate(draft.date, 'shortMonthDayYear'),
   });
-  return <EntryRow entry={draft} caption={caption} />;
+  return (
+    <EntryRow
+      entry={draft}
+      caption={hasWriteFailed ? t('draft.writeFailed') : caption}
+    />
+  );
 }
 
 /** `excludedIds` are the drafts that already show in a field of the screen. */

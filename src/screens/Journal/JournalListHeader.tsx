@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../libs/components/Button';
 import { addDays } from '../../../libs/core/date/localDate';
 import { getLineDraftId } from '../../../libs/core/journal/drafts';
@@ -9,7 +9,7 @@ import { useToday } from '../../../libs/providers/CurrentDateProvider';
 import { useServices } from '../../../libs/providers/ServicesProvider';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectDraft } from '../../../libs/redux/journal';
-import { selectStorageStatus } from '../../../libs/redux/storage';
+import { selectAreCollectionsLoaded } from '../../../libs/redux/storage';
 import { SPACING } from '../../../libs/styles/layout';
 import { StorageNotices } from '../shared/StorageNotices';
 import { DraftList } from './DraftList';
@@ -27,11 +27,12 @@ export function JournalListHeader(): ReactNode {
   // Cards are keyed by date, so a line in progress keeps its focus at midnight.
   const lineDates = hasYesterdayDraft ? [yesterday, today] : [today];
   // A new line would replace an unread draft of the same date.
-  const canEditLines = useAppSelector(
-    state => !selectStorageStatus(state).unreadableKeys.includes('drafts'),
+  const canEditLines = useAppSelector(state =>
+    selectAreCollectionsLoaded(state, ['drafts']),
   );
 
   function handleNewEntryPress(): void {
+    Keyboard.dismiss();
     navigation.navigate('JournalEditor', {
       draftId: generateId(),
       kind: 'long',

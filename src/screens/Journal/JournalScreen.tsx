@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { EmptyState } from '../../../libs/components/EmptyState';
 import { IconButton } from '../../../libs/components/IconButton';
 import { Screen } from '../../../libs/components/Screen';
 import { TabHeader } from '../../../libs/components/TabHeader';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectSortedEntries } from '../../../libs/redux/journal';
-import { selectStorageStatus } from '../../../libs/redux/storage';
+import {
+  selectAreCollectionsLoaded,
+  selectStorageStatus,
+} from '../../../libs/redux/storage';
 import { EntryList } from './EntryList';
 import { JournalListHeader } from './JournalListHeader';
 
@@ -15,10 +19,16 @@ export function JournalScreen(): ReactNode {
   const { t } = useTranslation(['journal', 'common']);
   const navigation = useNavigation();
   const entries = useAppSelector(selectSortedEntries);
-  const { unreadableKeys, damagedKeys } = useAppSelector(selectStorageStatus);
-  const isJournalRead = ![...unreadableKeys, ...damagedKeys].includes(
-    'journal',
+  const { damagedKeys } = useAppSelector(selectStorageStatus);
+  const isJournalLoaded = useAppSelector(state =>
+    selectAreCollectionsLoaded(state, ['journal']),
   );
+  const isJournalComplete = isJournalLoaded && !damagedKeys.includes('journal');
+
+  function handleSearchPress(): void {
+    Keyboard.dismiss();
+    navigation.navigate('JournalSearch');
+  }
 
   const header = (
     <TabHeader title={t('common:tab.Journal')}>
@@ -26,7 +36,7 @@ export function JournalScreen(): ReactNode {
         <IconButton
           icon="magnify"
           label={t('search.title')}
-          onPress={() => navigation.navigate('JournalSearch')}
+          onPress={handleSearchPress}
         />
       )}
     </TabHeader>
@@ -39,7 +49,7 @@ export function JournalScreen(): ReactNode {
       <EntryList
         entries={entries}
         header={<JournalListHeader />}
-        emptyState={isJournalRead ? emptyState : undefined}
+        emptyState={isJournalComplete ? emptyState : undefined}
       />
     </Screen>
   );

@@ -204,3 +204,11 @@ describe('a change of date', () => {
     ]);
   });
 });
+
+it('explains why a saved line cannot be saved empty', async () => {
+  await renderJournal({ data: { journal: [buildLineEntry()] } });
+
+  setFieldText('Line for today', '');
+
+  expect(screen.getByText(/^An empty line can’t be saved/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../libs/components/AppText';
 import { Button } from '../../../libs/components/Button';
 import { EmptyState } from '../../../libs/components/EmptyState';
+import { useAnnouncement } from '../../../libs/components/useAnnouncement';
 import { searchEntries } from '../../../libs/core/journal/search';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectSortedEntries } from '../../../libs/redux/journal';
@@ -21,6 +22,8 @@ function SearchResultsContent({
 }: SearchResultsProps): ReactNode {
   const { t } = useTranslation('journal');
   const results = searchEntries(useAppSelector(selectSortedEntries), query);
+  const resultCountLabel = t('search.resultCount', { count: results.length });
+  useAnnouncement(resultCountLabel);
 
   const emptyState = (
     <EmptyState
@@ -33,8 +36,8 @@ function SearchResultsContent({
   return (
     <>
       <View style={styles.resultCount}>
-        <AppText aria-live="polite" variant="caption" color="mutedText">
-          {t('search.resultCount', { count: results.length })}
+        <AppText variant="caption" color="mutedText">
+          {resultCountLabel}
         </AppText>
       </View>
       <EntryList entries={results} query={query} emptyState={emptyState} />

@@ -6,6 +6,7 @@ import { FieldMessage } from '../../../libs/components/FieldMessage';
 import { SubmitButton } from '../../../libs/components/SubmitButton';
 import { DiscardDraftButton } from '../shared/drafts/DiscardDraftButton';
 import type { DraftForm } from '../shared/drafts/useDraft';
+import { HideKeyboardButton } from './HideKeyboardButton';
 
 interface EditorToolbarProps {
   form: DraftForm;
@@ -31,6 +32,7 @@ export function EditorToolbar({
     <>
       <FieldMessage {...form.message} isScaleLimited />
       <View style={styles.row}>
+        <HideKeyboardButton />
         <AppText
           variant="captionMedium"
           color="mutedText"

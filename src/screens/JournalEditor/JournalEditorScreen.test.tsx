@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { emitAppState } from '../../../test/appState';
 import { buildLineEntry, buildLongEntry } from '../../../test/journalBuilders';
 import {
@@ -53,6 +54,41 @@ describe('a new entry', () => {
     await user.press(getButton('Save'));
 
     expect(storage.readJson('journal')).toMatchObject([{ date: '2025-07-15' }]);
+  });
+
+  it('keeps the date on which it was opened before the first keystroke', async () => {
+    const { user, storage, clock } = await typeNewEntry('', '');
+    clock.setDate('2025-07-16');
+    await emitAppState('active');
+    setFieldText('Entry', 'Just after midnight.');
+
+    await user.press(getButton('Save'));
+
+    expect(storage.readJson('journal')).toMatchObject([{ date: '2025-07-15' }]);
+  });
+
+  it('is marked in the list while its draft cannot be stored', async () => {
+    const { user, storage } = await typeNewEntry();
+    storage.failingWriteCount = Infinity;
+
+    await user.press(getButton('Back'));
+    await advanceTime(1000);
+
+    expect(getButton(/^This draft isn’t stored yet/)).toBeOnTheScreen();
+  });
+
+  it('offers to hide an open keyboard', async () => {
+    const { user } = await typeNewEntry();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardDidShow', {
+        endCoordinates: { height: 300 },
+      }),
+    );
+
+    await user.press(getButton('Hide keyboard'));
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('leaves no draft when it is empty', async () => {

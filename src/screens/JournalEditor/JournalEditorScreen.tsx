@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { RootScreenProps } from '../../../libs/common/routes';
@@ -20,8 +20,8 @@ export function JournalEditorScreen({
 }: RootScreenProps<'JournalEditor'>): ReactNode {
   const { t } = useTranslation('journal');
   const { showToast } = useToast();
-  const today = useToday();
-  const { draftId, kind, date = today, prefill } = route.params;
+  const [openedDate] = useState(useToday());
+  const { draftId, kind, date = openedDate, prefill } = route.params;
   const form = useDraft({ id: draftId, kind, date }, prefill);
 
   function closeEditor(): void {

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CalendarRegion } from '../../../libs/common/liturgy';
@@ -17,8 +17,12 @@ import { RegionDialog } from '../../../libs/components/RegionDialog';
 import { Screen } from '../../../libs/components/Screen';
 import { ScrollContent } from '../../../libs/components/ScrollContent';
 import { Section } from '../../../libs/components/Section';
+import { findByText } from '../../../libs/core/rule/commitmentText';
+import { isSuggestionHidden } from '../../../libs/core/rule/suggestions';
 import { getRegionName } from '../../../libs/localization/dayLabels';
 import { createStylesHook } from '../../../libs/providers/ThemeProvider';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import { selectActiveCommitments } from '../../../libs/redux/rule';
 import { SPACING } from '../../../libs/styles/layout';
 import type { OnboardingFormValues } from './onboardingForm';
 import { StepDots } from './StepDots';
@@ -34,15 +38,25 @@ export function LifeStageStep({
 }: OnboardingStepProps<'LifeStage'>): ReactNode {
   const { t } = useTranslation(['onboarding', 'common']);
   const styles = useStyles();
-  const { field: stageField } = useController<
-    OnboardingFormValues,
-    'lifeStage'
-  >({ name: 'lifeStage' });
-  const { field: regionField } = useController<
-    OnboardingFormValues,
-    'calendarRegion'
-  >({ name: 'calendarRegion' });
+  const storedRule = useAppSelector(selectActiveCommitments);
+  const { control, getValues, setValue } =
+    useFormContext<OnboardingFormValues>();
+  const { field: stageField } = useController({ control, name: 'lifeStage' });
+  const { field: regionField } = useController({
+    control,
+    name: 'calendarRegion',
+  });
   const [isRegionDialogOpen, setIsRegionDialogOpen] = useState(false);
+
+  function handleStageSelect(lifeStage: LifeStage): void {
+    stageField.onChange(lifeStage);
+    // Suggestions that were checked under another stage are dropped. Stored commitments stay.
+    const rule = getValues('rule').filter(
+      ({ text }) =>
+        findByText(storedRule, text) || !isSuggestionHidden(text, lifeStage),
+    );
+    setValue('rule', rule);
+  }
 
   function handleRegionSelect(region: CalendarRegion): void {
     regionField.onChange(region);
@@ -92,7 +106,7 @@ export function LifeStageStep({
                 subtitle={t(`lifeStage.${stage}`)}
                 leading={<IconBadge icon={LIFE_STAGE_ICONS[stage]} />}
                 isChecked={stage === stageField.value}
-                onPress={() => stageField.onChange(stage)}
+                onPress={() => handleStageSelect(stage)}
                 style={styles.row}
               />
             </Card>

@@ -4,6 +4,7 @@ import { FakeStorage } from '../../../test/fakes/fakeStorage';
 import { openRuleBuilder, toggleOptions } from '../../../test/onboardingSteps';
 import { getButton, getCheckbox, getRadio } from '../../../test/queries';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { suspendNextWrite } from '../../../test/suspendNextWrite';
 
 const THREE_TEXTS = [
   'Morning offering',
@@ -129,6 +130,16 @@ describe('the rule builder', () => {
     expect(screen.getByLabelText('Commitment')).toHaveDisplayValue('Walk to');
   });
 
+  it('drops a checked suggestion that a new life stage hides', async () => {
+    const { user } = await renderRuleBuilder(['Pray with my children']);
+    await user.press(getButton('Back'));
+
+    await user.press(getRadio('Husband'));
+    await user.press(getButton('Next'));
+
+    expect(screen.queryByText('Pray with my children')).toBeNull();
+  });
+
   it('keeps the choices through Reset', async () => {
     const { user } = await renderRuleBuilder(['Morning offering']);
     await user.press(getButton('Reset'));
@@ -150,16 +161,30 @@ describe('Continue', () => {
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
   });
 
-  it('stores the rule once after a double tap', async () => {
+  it('writes the profile once after a double tap', async () => {
     const { storage } = await renderRuleBuilder(THREE_TEXTS);
+    const multiSet = jest.spyOn(storage, 'multiSet');
 
     fireEvent.press(getButton('Continue'));
     fireEvent.press(getButton('Continue'));
     await advanceTime();
 
-    expect(storage.readJson('commitments').map(({ text }) => text)).toEqual(
-      THREE_TEXTS,
-    );
+    expect(
+      multiSet.mock.calls.filter(([entries]) => 'profile' in entries),
+    ).toHaveLength(1);
+  });
+
+  it('leads to Today when Reset is opened during the write', async () => {
+    const { user, storage } = await renderRuleBuilder(THREE_TEXTS);
+    const writeStart = suspendNextWrite(storage);
+    await user.press(getButton('Continue'));
+    await user.press(getButton('Reset'));
+
+    const resumeWrite = await writeStart;
+    resumeWrite();
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 
   it('keeps the remaining commitments when only the profile was lost', async () => {

@@ -1,15 +1,10 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  Animated,
-  Easing,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../libs/components/AppText';
 import { RoseWindow } from '../../../libs/components/RoseWindow';
 import { Touchable } from '../../../libs/components/Touchable';
+import { useAnnouncement } from '../../../libs/components/useAnnouncement';
 import { useIsMotionReduced } from '../../../libs/providers/ReduceMotionProvider';
 import { useServices } from '../../../libs/providers/ServicesProvider';
 import { useTheme } from '../../../libs/providers/ThemeProvider';
@@ -37,10 +32,10 @@ export function BreathingGuide({
   const [scale] = useState(() => new Animated.Value(DISC_SCALE));
   const label = t(`phase.${phase}`);
 
+  useAnnouncement(label);
   useEffect(() => {
     haptics.triggerLightImpact();
-    AccessibilityInfo.announceForAccessibility(label);
-  }, [haptics, label]);
+  }, [haptics, phase]);
 
   useEffect(() => {
     if (phase === 'finished' || isMotionReduced) {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { FakeStorage } from '../../../test/fakes/fakeStorage';
 import { getButton } from '../../../test/queries';
@@ -43,4 +43,17 @@ it('offers no guide before onboarding ends', async () => {
   await openReset({ storage: new FakeStorage() });
 
   expect(screen.queryByText('Already lost your temper?')).toBeNull();
+});
+
+it('opens in one tap from a dialog', async () => {
+  const { user } = await renderApp();
+  await user.press(getButton('Yesterday'));
+
+  await user.press(
+    within(screen.getByLabelText('Yesterday')).getByRole('button', {
+      name: 'Reset',
+    }),
+  );
+
+  expect(screen.getByText('Breathe in')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ import { BREATH_COUNT, useBreathing } from './useBreathing';
 
 const TEMPER_GUIDE_ID = 'after-losing-your-temper';
 
-/** Its links replace this route, because iOS presents a route that follows a modal as another modal. */
+/** Its links replace this route, so that Back returns to the screen that Reset covered. */
 export function ResetScreen({
   navigation,
 }: RootScreenProps<'Reset'>): ReactNode {

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../libs/components/AppText';
 import { SubmitButton } from '../../../libs/components/SubmitButton';
+import { useAnnouncement } from '../../../libs/components/useAnnouncement';
 import { validateActiveCount } from '../../../libs/core/rule/ruleValidation';
 import { listResultingRule, type ReviewValues } from './reviewValues';
 
@@ -26,11 +27,7 @@ export function ReviewFooter({
   const isBlocked = rejectionReason !== undefined;
   const message = t(`count.${rejectionReason ?? 'valid'}`, { activeCount });
 
-  useEffect(() => {
-    if (isBlocked) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [isBlocked, message]);
+  useAnnouncement(isBlocked ? message : undefined);
 
   return (
     <>

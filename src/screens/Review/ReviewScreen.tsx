@@ -1,31 +1,91 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { RootScreenProps } from '../../../libs/common/routes';
 import { Header } from '../../../libs/components/Header';
+import { PageHeading } from '../../../libs/components/PageHeading';
 import { Screen } from '../../../libs/components/Screen';
-import { ScrollContent } from '../../../libs/components/ScrollContent';
+import { getReviewStartDate } from '../../../libs/core/review/reviewStartDate';
+import { listEvidence } from '../../../libs/core/rule/evidence';
+import { formatDayRange } from '../../../libs/localization/periodLabels';
+import { useToday } from '../../../libs/providers/CurrentDateProvider';
+import { useToast } from '../../../libs/providers/ToastProvider';
+import { useSave } from '../../../libs/providers/useSave';
 import { useAppSelector } from '../../../libs/redux/hooks';
-import { selectActiveCommitments } from '../../../libs/redux/rule';
-import { IncompleteRuleNotice } from '../shared/IncompleteRuleNotice';
+import { saveReview } from '../../../libs/redux/review';
+import {
+  selectActiveCommitments,
+  selectCheckIns,
+} from '../../../libs/redux/rule';
 import { StorageNotices } from '../shared/StorageNotices';
-import { ReviewForm } from './ReviewForm';
+import { UnsavedRuleGuard } from '../shared/UnsavedRuleGuard';
+import { AdditionList } from './AdditionList';
+import { DecisionCard } from './DecisionCard';
+import { FormScrollContent } from './FormScrollContent';
+import { ReviewFooter } from './ReviewFooter';
+import {
+  createDefaultValues,
+  type ReviewValues,
+  toReviewInput,
+} from './reviewValues';
 
-/** The weekly review. While the rule is unreadable or lost, it shows the notices that recover it. */
-export function ReviewScreen(): ReactNode {
+export function ReviewScreen({
+  navigation,
+}: RootScreenProps<'Review'>): ReactNode {
   const { t } = useTranslation('review');
-  const activeCommitments = useAppSelector(selectActiveCommitments);
-  const header = <Header title={t('title')} />;
+  const save = useSave();
+  const { showToast } = useToast();
+  const today = useToday();
+  const checkIns = useAppSelector(selectCheckIns);
+  // Read once, because saving changes the active commitments before the screen closes.
+  const [commitments] = useState(useAppSelector(selectActiveCommitments));
+  const [isSaved, setIsSaved] = useState(false);
+  const evidenceList = useMemo(
+    () => listEvidence(commitments, checkIns, today),
+    [commitments, checkIns, today],
+  );
+  const { control, formState, handleSubmit } = useForm<ReviewValues>({
+    defaultValues: createDefaultValues(commitments),
+  });
 
-  if (activeCommitments.length > 0) {
-    return (
-      <ReviewForm header={header} initialCommitments={activeCommitments} />
-    );
+  async function handleSave(values: ReviewValues): Promise<void> {
+    if (await save(saveReview(toReviewInput(values)))) {
+      showToast({ message: t('saved') });
+      setIsSaved(true);
+    }
   }
+
   return (
-    <Screen header={header}>
-      <ScrollContent>
+    <Screen
+      header={<Header title={t('title')} />}
+      footer={
+        <ReviewFooter control={control} onSave={handleSubmit(handleSave)} />
+      }
+    >
+      <FormScrollContent>
         <StorageNotices />
-        <IncompleteRuleNotice />
-      </ScrollContent>
+        <PageHeading
+          overline={formatDayRange(
+            getReviewStartDate(commitments, today),
+            today,
+          )}
+          title={t('heading')}
+        />
+        {evidenceList.map((evidence, index) => (
+          <DecisionCard
+            key={evidence.commitment.id}
+            control={control}
+            index={index}
+            evidence={evidence}
+          />
+        ))}
+        <AdditionList control={control} />
+      </FormScrollContent>
+      <UnsavedRuleGuard
+        isDirty={formState.isDirty}
+        isSaved={isSaved}
+        onLeave={navigation.goBack}
+      />
     </Screen>
   );
 }

@@ -25,7 +25,10 @@ export function AddCommitmentButton(): ReactNode {
     if (activeCommitments.length < MAX_ACTIVE_COMMITMENT_COUNT) {
       openEditor();
     } else {
-      showLimitToast('tooManyCommitments', () => setIsPickerOpen(true));
+      showLimitToast('tooManyCommitments', {
+        label: t('limitAction.tooManyCommitments'),
+        onPress: () => setIsPickerOpen(true),
+      });
     }
   }
 

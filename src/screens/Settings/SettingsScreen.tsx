@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../../libs/common/routes';
 import { Header } from '../../../libs/components/Header';
@@ -8,21 +8,20 @@ import { ListRow } from '../../../libs/components/ListRow';
 import { Screen } from '../../../libs/components/Screen';
 import { ScrollContent } from '../../../libs/components/ScrollContent';
 import { Section } from '../../../libs/components/Section';
+import { SLATE_GRADIENT } from '../../../libs/styles/colors';
+import { DeleteAllRow } from '../shared/DataRows/DeleteAllRow';
 import {
-  LITURGICAL_GRADIENTS,
-  SLATE_GRADIENT,
-} from '../../../libs/styles/colors';
+  JournalExportRow,
+  RuleHistoryExportRow,
+} from '../shared/DataRows/ExportRows';
 import { StorageNotices } from '../shared/StorageNotices';
 import { AppearanceCard } from './AppearanceCard';
-import { DeleteAllDialog } from './DeleteAllDialog';
-import { JournalExportRow, RuleHistoryExportRow } from './ExportRows';
 import { LifeStageCard } from './LifeStageCard';
 
 export function SettingsScreen({
   navigation,
 }: RootScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   return (
     <Screen header={<Header title={t('common:settings')} />}>
       <ScrollContent>
@@ -48,17 +47,7 @@ export function SettingsScreen({
               }
               onPress={() => navigation.navigate('Backup')}
             />
-            <ListRow
-              title={t('deleteAll.title')}
-              titleColor="danger"
-              leading={
-                <IconBadge
-                  icon="trash-can-outline"
-                  gradient={LITURGICAL_GRADIENTS.red}
-                />
-              }
-              onPress={() => setIsDeleteDialogOpen(true)}
-            />
+            <DeleteAllRow />
           </ListCard>
         </Section>
         <ListCard>
@@ -71,9 +60,6 @@ export function SettingsScreen({
           />
         </ListCard>
       </ScrollContent>
-      {isDeleteDialogOpen && (
-        <DeleteAllDialog onClose={() => setIsDeleteDialogOpen(false)} />
-      )}
     </Screen>
   );
 }

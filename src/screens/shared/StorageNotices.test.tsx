@@ -71,6 +71,15 @@ describe('when a collection is unreadable', () => {
     expect(screen.getByText(/It still won’t open/)).toBeOnTheScreen();
   });
 
+  it.each(['commitments', 'checkins', 'reviews'])(
+    'offers no review without %s',
+    async key => {
+      await renderWithUnreadableKey(key);
+
+      expect(screen.queryByText('Weekly review')).toBeNull();
+    },
+  );
+
   it('does not offer the rule builder for an unread rule', async () => {
     await renderWithUnreadableKey('commitments');
 
@@ -85,6 +94,14 @@ describe('when the profile is unreadable', () => {
     expect(
       screen.getByRole('heading', { name: 'Couldn’t open your data' }),
     ).toBeOnTheScreen();
+  });
+
+  it('exports the collections that were read', async () => {
+    const { user, exporter } = await renderWithUnreadableKey('profile');
+
+    await user.press(getButton('Export rule history'));
+
+    expect(exporter.sharedFiles[0].contents).toContain('Morning offering');
   });
 
   it('opens Today after Try again succeeds', async () => {
@@ -102,9 +119,7 @@ describe('when data is damaged', () => {
     await renderApp({ data: { checkins: '[', reviews: '[', journal: '[' } });
 
     expect(
-      screen.getByText(
-        /^Part of your check-ins, weekly reviews and journal couldn’t be read/,
-      ),
+      screen.getByText(/damage in your check-ins, weekly reviews and journal/),
     ).toBeOnTheScreen();
   });
 
@@ -115,6 +130,12 @@ describe('when data is damaged', () => {
     await relaunchApp();
 
     expect(screen.queryByText('Some saved data was damaged')).toBeNull();
+  });
+
+  it('offers no review of an incomplete rule', async () => {
+    await renderApp({ data: { commitments: '[' } });
+
+    expect(screen.queryByText('Weekly review')).toBeNull();
   });
 
   it('completes a rule of two in the rule builder', async () => {

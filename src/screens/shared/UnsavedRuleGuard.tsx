@@ -27,8 +27,14 @@ export function UnsavedRuleGuard({
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
   const isFocused = useIsFocused();
   const leaveScreen = useEffectEvent(onLeave);
+  const hasUnsavedChanges = isDirty && !isSaved;
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => {
+  // On iOS, a dialog that opens while a refused back swipe is restoring the screen can freeze the app.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasUnsavedChanges });
+  }, [navigation, hasUnsavedChanges]);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
     Keyboard.dismiss();
     setPendingAction(data.action);
   });

@@ -2,7 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CountRejectionReason } from '../../../libs/core/rule/ruleValidation';
-import { useToast } from '../../../libs/providers/ToastProvider';
+import {
+  type ToastAction,
+  useToast,
+} from '../../../libs/providers/ToastProvider';
 
 /**
  * Returns a function that states the limit of 3 to 5 commitments in a toast with an action.
@@ -10,9 +13,9 @@ import { useToast } from '../../../libs/providers/ToastProvider';
  */
 export function useLimitToast(): (
   reason: CountRejectionReason,
-  onActionPress: () => void,
+  action: ToastAction,
 ) => void {
-  const { t } = useTranslation(['rule', 'common']);
+  const { t } = useTranslation();
   const { showToast, hideToast } = useToast();
   const hasShownToast = useRef(false);
 
@@ -28,11 +31,11 @@ export function useLimitToast(): (
     ),
   );
 
-  return (reason, onActionPress) => {
+  return (reason, action) => {
     hasShownToast.current = true;
     showToast({
-      message: t(`common:rejection.${reason}`),
-      action: { label: t(`limitAction.${reason}`), onPress: onActionPress },
+      message: t(`rejection.${reason}`),
+      action,
     });
   };
 }

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../libs/components/AppText';
 import { Card } from '../../../../libs/components/Card';
 import { IconBadge } from '../../../../libs/components/IconBadge';
+import { useAnnouncement } from '../../../../libs/components/useAnnouncement';
 import type { BackupFileResult } from '../../../../libs/redux/backup';
 import { LITURGICAL_GRADIENTS } from '../../../../libs/styles/colors';
 
@@ -20,9 +21,7 @@ export function FileFailure({ failure }: FileFailureProps): ReactNode {
       ? t(`common:collection.${failure.collectionKey}`)
       : undefined;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Card role="alert" style={styles.card}>

@@ -5,13 +5,13 @@ import { EmptyState } from '../../../../libs/components/EmptyState';
 import { Header } from '../../../../libs/components/Header';
 import { Screen } from '../../../../libs/components/Screen';
 import { ScrollContent } from '../../../../libs/components/ScrollContent';
+import { usePendingTask } from '../../../../libs/components/usePendingTask';
 import {
   type BackupFileResult,
   pickBackup,
 } from '../../../../libs/redux/backup';
 import { useAppDispatch } from '../../../../libs/redux/hooks';
 import { StorageNotices } from '../StorageNotices';
-import { usePendingTask } from '../usePendingTask';
 import { FileFailure } from './FileFailure';
 import { RestoreConfirmation } from './RestoreConfirmation';
 

@@ -28,7 +28,7 @@ export function CustomCommitmentButton({
 }: CustomCommitmentButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { control, handleSubmit, reset } = useForm<FormValues>({
+  const { control, handleSubmit, reset, setFocus } = useForm<FormValues>({
     defaultValues: { commitment: { text: '', frequency: 'daily' } },
   });
 
@@ -45,7 +45,6 @@ export function CustomCommitmentButton({
         name="commitment"
         label={t('commitmentForm.textLabel')}
         listOtherCommitments={() => rule}
-        autoFocus
       />
       <SubmitButton
         label={t('ruleBuilder.add')}
@@ -65,6 +64,7 @@ export function CustomCommitmentButton({
         <BottomDialog
           title={t('ruleBuilder.writeYourOwn')}
           footer={form}
+          onShow={() => setFocus('commitment')}
           onClose={() => setIsDialogOpen(false)}
         />
       )}

@@ -6,6 +6,7 @@ import {
   MIN_ACTIVE_COMMITMENT_COUNT,
 } from '../../../../libs/common/limits';
 import { AppText } from '../../../../libs/components/AppText';
+import { useAnnouncement } from '../../../../libs/components/useAnnouncement';
 
 export function RuleCountStatus({
   chosenCount,
@@ -32,15 +33,17 @@ export function RuleCountStatus({
     );
   }
 
+  const message = getMessage();
+  useAnnouncement(message);
+
   return (
     <AppText
-      aria-live="polite"
       variant="caption"
       color="mutedText"
       isScaleLimited
       style={styles.status}
     >
-      {getMessage()}
+      {message}
     </AppText>
   );
 }

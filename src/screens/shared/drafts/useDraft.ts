@@ -59,7 +59,10 @@ export function useDraft(target: DraftTarget, prefill?: EntryText): DraftForm {
   const canSave = (isDirty || isPrefilled) && reason === undefined;
 
   function getError(): string | undefined {
-    if (reason && reason !== 'entryEmpty') {
+    if (reason === 'entryEmpty') {
+      return entry && t(`draft.emptied.${draft.kind}`);
+    }
+    if (reason) {
       return t(`common:rejection.${reason}`);
     }
     return isDirty && hasWriteFailed ? t('draft.writeFailed') : undefined;

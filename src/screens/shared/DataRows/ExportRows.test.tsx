@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildUserData } from '../../../test/builders';
-import { FakeStorage } from '../../../test/fakes/fakeStorage';
-import { getButton } from '../../../test/queries';
-import { advanceTime } from '../../../test/renderApp';
-import { openSettings, TWO_ENTRIES } from '../../../test/settingsSteps';
+import { buildUserData } from '../../../../test/builders';
+import { FakeStorage } from '../../../../test/fakes/fakeStorage';
+import { getButton } from '../../../../test/queries';
+import { advanceTime } from '../../../../test/renderApp';
+import { openSettings, TWO_ENTRIES } from '../../../../test/settingsSteps';
 
 const data = { journal: TWO_ENTRIES };
 

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../libs/components/ConfirmDialog';
-import { TextField } from '../../../libs/components/TextField';
-import { useSave } from '../../../libs/providers/useSave';
-import { deleteAllData } from '../../../libs/redux/storage';
+import { ConfirmDialog } from '../../../../libs/components/ConfirmDialog';
+import { TextField } from '../../../../libs/components/TextField';
+import { useSave } from '../../../../libs/providers/useSave';
+import { deleteAllData } from '../../../../libs/redux/storage';
 
-/** A successful deletion removes the profile, so the navigator replaces Settings and this dialog with onboarding. */
+/** A successful deletion removes the profile, so the navigator replaces the screen and this dialog with onboarding. */
 export function DeleteAllDialog({
   onClose,
 }: {

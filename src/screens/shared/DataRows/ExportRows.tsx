@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import type { IconName } from '../../../libs/components/Icon';
-import { IconBadge } from '../../../libs/components/IconBadge';
-import { ListRow } from '../../../libs/components/ListRow';
-import { useTheme } from '../../../libs/providers/ThemeProvider';
-import { useSave } from '../../../libs/providers/useSave';
-import { exportJournal, exportRuleHistory } from '../../../libs/redux/exports';
-import { useAppSelector } from '../../../libs/redux/hooks';
-import { selectAreCollectionsLoaded } from '../../../libs/redux/storage';
-import type { AppThunk } from '../../../libs/redux/store';
-import { SLATE_GRADIENT } from '../../../libs/styles/colors';
-import { usePendingTask } from '../shared/usePendingTask';
+import type { IconName } from '../../../../libs/components/Icon';
+import { IconBadge } from '../../../../libs/components/IconBadge';
+import { ListRow } from '../../../../libs/components/ListRow';
+import { usePendingTask } from '../../../../libs/components/usePendingTask';
+import { useTheme } from '../../../../libs/providers/ThemeProvider';
+import { useSave } from '../../../../libs/providers/useSave';
+import {
+  exportJournal,
+  exportRuleHistory,
+} from '../../../../libs/redux/exports';
+import { useAppSelector } from '../../../../libs/redux/hooks';
+import { selectAreCollectionsLoaded } from '../../../../libs/redux/storage';
+import type { AppThunk } from '../../../../libs/redux/store';
+import { SLATE_GRADIENT } from '../../../../libs/styles/colors';
 
 interface ExportRowProps {
   title: string;

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 interface PendingTask {
   isPending: boolean;
-  /** Does nothing while an earlier call is pending, so a double tap opens one system sheet. */
+  /** Does nothing while an earlier call is pending, so a double tap runs one task. */
   runTask(task: () => Promise<unknown>): Promise<void>;
 }
 
