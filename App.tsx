@@ -7,7 +7,6 @@ import {
 } from 'react-native-safe-area-context';
 import type { Services } from './libs/common/services';
 import { i18n } from './libs/localization/i18n';
-import { CurrentDateProvider } from './libs/providers/CurrentDateProvider';
 import { DayThemeProvider } from './libs/providers/DayThemeProvider';
 import { DoubleTapProvider } from './libs/providers/DoubleTapProvider';
 import { DraftAutosave } from './libs/providers/DraftAutosave';
@@ -15,6 +14,7 @@ import { ReduceMotionProvider } from './libs/providers/ReduceMotionProvider';
 import { ServicesProvider } from './libs/providers/ServicesProvider';
 import { StoreProvider } from './libs/providers/StoreProvider';
 import { ToastProvider } from './libs/providers/ToastProvider';
+import { TodayProvider } from './libs/providers/TodayProvider';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { CrashScreen } from './src/screens/Crash/CrashScreen';
 
@@ -32,7 +32,7 @@ export function App({ services }: { services: Services }): ReactNode {
             <DraftAutosave />
             <DoubleTapProvider>
               <ErrorBoundary FallbackComponent={CrashScreen}>
-                <CurrentDateProvider>
+                <TodayProvider>
                   <DayThemeProvider>
                     <ReduceMotionProvider>
                       <ToastProvider>
@@ -40,7 +40,7 @@ export function App({ services }: { services: Services }): ReactNode {
                       </ToastProvider>
                     </ReduceMotionProvider>
                   </DayThemeProvider>
-                </CurrentDateProvider>
+                </TodayProvider>
               </ErrorBoundary>
             </DoubleTapProvider>
           </StoreProvider>

@@ -17,7 +17,10 @@ import {
   Weekday,
 } from '../libs/core/date/localDate';
 import { getPeriodKey, listPeriods } from '../libs/core/date/period';
-import { createCommitment, markArchived } from '../libs/core/rule/commitments';
+import {
+  createCommitment,
+  markCommitmentArchived,
+} from '../libs/core/rule/commitments';
 import { SCHEMA_VERSION } from '../libs/persistence/schemas';
 import {
   DAILY_RULE,
@@ -176,7 +179,7 @@ export function createSampleData(
       createContext(startDate),
     );
     commitments.push(
-      markArchived(
+      markCommitmentArchived(
         commitment,
         createContext(addDays(startDate, ARCHIVED_COMMITMENT_DAY_COUNT)),
       ),

@@ -1,10 +1,6 @@
 import { expect } from '@playwright/test';
 import { openApp, pressControl, test } from './fixtures';
-import {
-  addExamenToRule,
-  openGuide,
-  selectSection,
-} from './states/guideStates';
+import { addExamenToRule, openGuide, openSection } from './states/guideStates';
 
 const scenario = 'few-weeks';
 
@@ -54,7 +50,7 @@ test('the table of contents scrolls to the selected section', async ({
   await openApp(page, { scenario });
   await openGuide(page, 'The first three minutes');
 
-  await selectSection(page, 'Severe bleeding');
+  await openSection(page, 'Severe bleeding');
 
   await expect(
     page.getByRole('heading', { name: 'Severe bleeding' }),

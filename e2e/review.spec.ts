@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildRule } from '../test/builders';
 import { openApp, test, pressButtons, storeUserData } from './fixtures';
-import { openReview, openRule, selectChoice } from './ruleSteps';
+import { openReview, openRule, pressReviewChoice } from './ruleSteps';
 
 const SUNDAY = '2025-07-13';
 
@@ -12,8 +12,8 @@ test('acceptance check 7: a Sunday review drops one commitment and replaces anot
   await openApp(page, { date: SUNDAY });
 
   await openReview(page);
-  await selectChoice(page, 'Morning offering', 'Drop');
-  await selectChoice(page, 'Pray the Rosary', 'Replace');
+  await pressReviewChoice(page, 'Morning offering', 'Drop');
+  await pressReviewChoice(page, 'Pray the Rosary', 'Replace');
   await page.getByLabel('Replace with').fill('Holy hour');
   await pressButtons(page, 'Save review');
   await expect(page.getByRole('alert')).toContainText('Review saved.');
@@ -31,7 +31,7 @@ test('acceptance check 7: a Sunday review drops one commitment and replaces anot
 test('saving scrolls an invalid replacement into view', async ({ page }) => {
   await openApp(page, { scenario: 'long-rule', date: SUNDAY });
   await openReview(page);
-  await selectChoice(page, 'Kneel beside the bed', 'Replace');
+  await pressReviewChoice(page, 'Kneel beside the bed', 'Replace');
   await page.getByText('Add a commitment').scrollIntoViewIfNeeded();
 
   await pressButtons(page, 'Save review');

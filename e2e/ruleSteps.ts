@@ -14,7 +14,7 @@ export function openReview(page: Page) {
   return pressControl(page, 'button', /^Weekly review/);
 }
 
-export function selectChoice(
+export function pressReviewChoice(
   page: Page,
   commitmentText: string,
   choice: 'Keep' | 'Drop' | 'Replace',

@@ -14,7 +14,10 @@ export function setFieldText(label: string, text: string) {
 }
 
 /** Relaunches on a copy of `storage` taken before the unmount, so no later write of the old App counts. */
-export function killAndRelaunch(storage: FakeStorage, options?: RenderOptions) {
+export function killAndRelaunchApp(
+  storage: FakeStorage,
+  options?: RenderOptions,
+) {
   const storageCopy = new FakeStorage(Object.fromEntries(storage.values));
   screen.unmount();
   return renderJournal({ ...options, storage: storageCopy });

@@ -12,7 +12,7 @@ export async function pressButtons(
   }
 }
 
-export function selectChoice(
+export function pressReviewChoice(
   user: User,
   commitmentText: string,
   choice: 'Keep' | 'Drop' | 'Replace',

@@ -13,7 +13,7 @@ export async function openGuide(page: Page, title: string) {
   await pressControl(page, 'button', new RegExp(`^${title},`));
 }
 
-export async function selectSection(page: Page, heading: string) {
+export async function openSection(page: Page, heading: string) {
   await pressControl(page, 'button', 'Contents');
   await pressControl(page, 'button', heading);
 }
@@ -67,7 +67,7 @@ export const GUIDE_STATES: ScreenState[] = [
     query: { scenario, date: '2025-12-14' },
     prepare: async page => {
       await openGuide(page, 'The Rosary');
-      await selectSection(page, 'The prayers');
+      await openSection(page, 'The prayers');
     },
   },
   {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pressButtons } from '../fixtures';
-import { openReview, selectChoice } from '../ruleSteps';
+import { openReview, pressReviewChoice } from '../ruleSteps';
 import type { ScreenState } from './screenState';
 
 /** Returns the state that `editReview` reaches from a review opened on a Sunday. */
@@ -25,19 +25,19 @@ export const REVIEW_STATES: ScreenState[] = [
   createState('review-month-away', 'month-away'),
   createState('review-long', 'long-rule'),
   createState('review-replace', 'sunday-review', async page => {
-    await selectChoice(page, 'Phone away at dinner', 'Replace');
+    await pressReviewChoice(page, 'Phone away at dinner', 'Replace');
     await page
       .getByLabel('Replace with')
       .fill('Read Sunday’s Gospel before Mass');
   }),
   createState('review-duplicate', 'sunday-review', async page => {
-    await selectChoice(page, 'Morning offering', 'Replace');
+    await pressReviewChoice(page, 'Morning offering', 'Replace');
     await page.getByLabel('Replace with').fill('Pray the Rosary');
     await pressButtons(page, 'Save review');
   }),
   createState('review-too-few', 'sunday-review', async page => {
-    await selectChoice(page, 'Morning offering', 'Drop');
-    await selectChoice(page, 'Phone away at dinner', 'Drop');
+    await pressReviewChoice(page, 'Morning offering', 'Drop');
+    await pressReviewChoice(page, 'Phone away at dinner', 'Drop');
   }),
   createState('review-too-many', 'long-rule', async page => {
     await pressButtons(page, 'Add a commitment');

@@ -16,7 +16,7 @@ function createState(
   };
 }
 
-async function selectNewFrequency(page: Page) {
+async function changeRosaryFrequency(page: Page) {
   await openRule(page, /^Pray the Rosary/, 'Edit');
   await pressControl(page, 'radio', 'Daily');
 }
@@ -44,7 +44,7 @@ export const RULE_STATES: ScreenState[] = [
       await page.getByText('Nothing here yet').scrollIntoViewIfNeeded();
     },
   },
-  createState('rule-damaged', 'damaged-data'),
+  createState('rule-corrupt', 'damaged-data'),
   createState('rule-add-refused', 'long-rule', 'Add a commitment'),
   createState(
     'rule-archive-picker',
@@ -80,7 +80,7 @@ export const RULE_STATES: ScreenState[] = [
     name: 'rule-history-successor',
     query,
     prepare: async page => {
-      await selectNewFrequency(page);
+      await changeRosaryFrequency(page);
       await pressButtons(page, 'Start a new record');
     },
   },
@@ -88,7 +88,7 @@ export const RULE_STATES: ScreenState[] = [
     name: 'rule-history-predecessor',
     query,
     prepare: async page => {
-      await selectNewFrequency(page);
+      await changeRosaryFrequency(page);
       await pressButtons(
         page,
         'Start a new record',
@@ -113,12 +113,12 @@ export const RULE_STATES: ScreenState[] = [
     'Add to your rule',
   ),
   createState('rule-editor-edit', 'long-rule', /^Kneel beside/, 'Edit'),
-  { name: 'rule-editor-new-frequency', query, prepare: selectNewFrequency },
+  { name: 'rule-editor-new-frequency', query, prepare: changeRosaryFrequency },
   {
     name: 'rule-editor-discard-dialog',
     query,
     prepare: async page => {
-      await selectNewFrequency(page);
+      await changeRosaryFrequency(page);
       await pressButtons(page, 'Back');
     },
   },

@@ -81,7 +81,7 @@ export const SETTINGS_STATES: ScreenState[] = [
     prepare: page => chooseBackupFile(page),
   },
   {
-    name: 'settings-restore-foreign',
+    name: 'settings-restore-unknown-format',
     query,
     prepare: page => chooseFileInSettings(page, '2025-06-24 — Untitled'),
   },

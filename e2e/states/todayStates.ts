@@ -46,7 +46,7 @@ export const TODAY_STATES: ScreenState[] = [
     query: { scenario: 'failing-storage' },
     prepare: page => pressControl(page, 'checkbox', 'Done'),
   },
-  { name: 'storage-damaged', query: { scenario: 'damaged-data' } },
+  { name: 'storage-corrupt', query: { scenario: 'damaged-data' } },
   {
     name: 'storage-rule-builder',
     query: { scenario: 'damaged-data' },

@@ -7,7 +7,7 @@ export type RejectionReason =
   | 'duplicateCommitment'
   | 'commitmentArchived'
   | 'commitmentNotStarted'
-  | 'periodLocked'
+  | 'periodClosed'
   | 'reviewNotDue'
   | 'exportIncomplete'
   | 'backupTooLarge'

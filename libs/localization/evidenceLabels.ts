@@ -2,7 +2,7 @@ import type { Evidence } from '../core/rule/evidence';
 import { i18n } from './i18n';
 
 /** Returns "Kept 5 of the last 7 days", or in the first period "Starts today" or "Kept today". */
-export function getEvidenceLine({
+export function getEvidenceLabel({
   commitment,
   periods,
   keptCount,

@@ -6,7 +6,7 @@ import { parseBackup, serializeBackup } from './backup';
 const { data, corruptData } = backupVersion1;
 const clock = new FakeClock('2025-07-15T12:00:00Z');
 
-function parseWith(overrides) {
+function parseModifiedBackup(overrides) {
   return parseBackup(JSON.stringify({ ...backupVersion1, ...overrides }));
 }
 
@@ -48,19 +48,21 @@ describe('parseBackup', () => {
     '{"schemaVersion":9}',
     '<html>',
     'Rule history as of July 15, 2025',
-  ])('reports %s as foreign', contents => {
-    expect(parseBackup(contents)).toEqual({ status: 'foreign' });
+  ])('reports %s as unknownFormat', contents => {
+    expect(parseBackup(contents)).toEqual({ status: 'unknownFormat' });
   });
 
   it('reports a newer version before it validates shapes', () => {
-    expect(parseWith({ schemaVersion: 2, data: 'unknown shape' })).toEqual({
-      status: 'newerVersion',
+    expect(
+      parseModifiedBackup({ schemaVersion: 2, data: 'unknown shape' }),
+    ).toEqual({
+      status: 'newerSchemaVersion',
     });
   });
 
   it.each(Object.keys(data))('rejects a file without %s', collectionKey => {
     expect(
-      parseWith({ data: { ...data, [collectionKey]: undefined } }),
+      parseModifiedBackup({ data: { ...data, [collectionKey]: undefined } }),
     ).toEqual({
       status: 'invalidRecord',
       collectionKey,
@@ -86,7 +88,7 @@ describe('parseBackup', () => {
       ];
 
       expect(
-        parseWith({ data: { ...data, [collectionKey]: records } }),
+        parseModifiedBackup({ data: { ...data, [collectionKey]: records } }),
       ).toEqual({
         status: 'duplicateRecord',
         collectionKey,
@@ -97,7 +99,7 @@ describe('parseBackup', () => {
   it.each(['journal', 'journal:chunk:0', 'corruptData:journal:2025:chunk:0'])(
     'rejects the corruptData key %s',
     key => {
-      expect(parseWith({ corruptData: { [key]: '[]' } })).toEqual({
+      expect(parseModifiedBackup({ corruptData: { [key]: '[]' } })).toEqual({
         status: 'invalid',
       });
     },
@@ -111,7 +113,7 @@ describe('serializeBackup', () => {
     expect(parseBackup(contents).backup.data.journal[0].body).toBe('a\ud83d');
   });
 
-  it('writes a valid file after damage removed the commitments', () => {
+  it('writes a valid file after corruption removed the commitments', () => {
     const contents = serializeBackup({ ...data, commitments: [] }, {}, clock);
 
     expect(parseBackup(contents).status).toBe('valid');

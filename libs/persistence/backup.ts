@@ -28,7 +28,14 @@ export interface Backup {
 
 export type ParseBackupResult =
   | { status: 'valid'; backup: Backup }
-  | { status: 'empty' | 'foreign' | 'truncated' | 'newerVersion' | 'invalid' }
+  | {
+      status:
+        | 'empty'
+        | 'unknownFormat'
+        | 'truncated'
+        | 'newerSchemaVersion'
+        | 'invalid';
+    }
   | {
       status: 'invalidRecord' | 'duplicateRecord';
       collectionKey: CollectionKey;
@@ -95,10 +102,10 @@ export function serializeBackup(
 
 function validateBackup(value: unknown): ParseBackupResult {
   if (!v.is(formatSchema, value)) {
-    return { status: 'foreign' };
+    return { status: 'unknownFormat' };
   }
   if (hasNewerSchemaVersion(value)) {
-    return { status: 'newerVersion' };
+    return { status: 'newerSchemaVersion' };
   }
 
   const result = v.safeParse(backupSchema, value, { abortEarly: true });
@@ -132,7 +139,7 @@ export function parseBackup(contents: string): ParseBackupResult {
   } catch {
     const isOwnFormat =
       FILE_PREFIX.startsWith(text) || text.includes(`"${BACKUP_FORMAT}"`);
-    return { status: isOwnFormat ? 'truncated' : 'foreign' };
+    return { status: isOwnFormat ? 'truncated' : 'unknownFormat' };
   }
   return validateBackup(value);
 }

@@ -1,7 +1,7 @@
 import type { CollectionKey, UserData } from '../common/models';
 
 /** Keeps the first record for each key. A record for which `getKey` returns undefined is always kept. */
-function filterUnique<Item>(
+function filterUniqueRecords<Item>(
   records: Item[],
   getKey: (record: Item) => string | undefined,
 ): Item[] {
@@ -15,12 +15,12 @@ function filterUnique<Item>(
 }
 
 function filterUniqueIds<Item extends { id: string }>(records: Item[]): Item[] {
-  return filterUnique(records, ({ id }) => id);
+  return filterUniqueRecords(records, ({ id }) => id);
 }
 
 /**
  * Applies the unique constraints that the app relies on. `duplicatedKeys` names the collections that broke one.
- * References and the commitment count are not checked, because damaged storage can break both and the app handles that.
+ * References and the commitment count are not checked, because corrupt storage can break both and the app handles that.
  */
 export function removeDuplicates(data: UserData): {
   uniqueData: UserData;
@@ -28,17 +28,18 @@ export function removeDuplicates(data: UserData): {
 } {
   const lists = {
     commitments: filterUniqueIds(data.commitments),
-    checkins: filterUnique(
+    checkins: filterUniqueRecords(
       filterUniqueIds(data.checkins),
       ({ commitmentId, periodKey }) => `${periodKey} ${commitmentId}`,
     ),
-    dayRecords: filterUnique(data.dayRecords, ({ date }) => date),
-    reviews: filterUnique(
+    dayRecords: filterUniqueRecords(data.dayRecords, ({ date }) => date),
+    reviews: filterUniqueRecords(
       filterUniqueIds(data.reviews),
       ({ weekKey }) => weekKey,
     ),
-    journal: filterUnique(filterUniqueIds(data.journal), ({ kind, date }) =>
-      kind === 'line' ? date : undefined,
+    journal: filterUniqueRecords(
+      filterUniqueIds(data.journal),
+      ({ kind, date }) => (kind === 'line' ? date : undefined),
     ),
     drafts: filterUniqueIds(data.drafts),
   };

@@ -4,7 +4,7 @@ import { createChunkedStorage, MAX_CHUNK_LENGTH } from './chunkedStorage';
 /** Three chunks of 3-byte characters. */
 const LONG_VALUE = '語'.repeat(2 * MAX_CHUNK_LENGTH + 1);
 
-async function createStorageWith(value) {
+async function createStorageWithJournal(value) {
   const deviceStorage = new AndroidLimitStorage();
   const storage = createChunkedStorage(deviceStorage);
   await storage.setItem('journal', value);
@@ -12,25 +12,25 @@ async function createStorageWith(value) {
 }
 
 it('stores a short value under its own key', async () => {
-  const { deviceStorage } = await createStorageWith('[]');
+  const { deviceStorage } = await createStorageWithJournal('[]');
 
   expect([...deviceStorage.values]).toEqual([['journal', '[]']]);
 });
 
 it('reads back a value over the row limit', async () => {
-  const { storage } = await createStorageWith(LONG_VALUE);
+  const { storage } = await createStorageWithJournal(LONG_VALUE);
 
   expect(await storage.getItem('journal')).toBe(LONG_VALUE);
 });
 
 it('writes all chunks in one transaction', async () => {
-  const { deviceStorage } = await createStorageWith(LONG_VALUE);
+  const { deviceStorage } = await createStorageWithJournal(LONG_VALUE);
 
   expect(deviceStorage.writeCount).toBe(1);
 });
 
 it('does not split a surrogate pair', async () => {
-  const { storage } = await createStorageWith(
+  const { storage } = await createStorageWithJournal(
     `${'a'.repeat(MAX_CHUNK_LENGTH - 1)}🙏b`,
   );
 
@@ -38,7 +38,7 @@ it('does not split a surrogate pair', async () => {
 });
 
 it('leaves no chunk when a value shrinks', async () => {
-  const { storage, deviceStorage } = await createStorageWith(LONG_VALUE);
+  const { storage, deviceStorage } = await createStorageWithJournal(LONG_VALUE);
 
   await storage.setItem('journal', '[]');
 
@@ -46,7 +46,7 @@ it('leaves no chunk when a value shrinks', async () => {
 });
 
 it('leaves no old text when the removal of stale chunks fails', async () => {
-  const { storage, deviceStorage } = await createStorageWith(LONG_VALUE);
+  const { storage, deviceStorage } = await createStorageWithJournal(LONG_VALUE);
   jest
     .spyOn(deviceStorage, 'multiRemove')
     .mockRejectedValue(new Error('simulated failure'));
@@ -57,7 +57,7 @@ it('leaves no old text when the removal of stale chunks fails', async () => {
 });
 
 it('keeps the old value when a write fails', async () => {
-  const { storage, deviceStorage } = await createStorageWith(LONG_VALUE);
+  const { storage, deviceStorage } = await createStorageWithJournal(LONG_VALUE);
   deviceStorage.failNextWrite();
 
   await expect(storage.setItem('journal', '[]')).rejects.toThrow(
@@ -68,13 +68,13 @@ it('keeps the old value when a write fails', async () => {
 });
 
 it('does not list chunk keys', async () => {
-  const { storage } = await createStorageWith(LONG_VALUE);
+  const { storage } = await createStorageWithJournal(LONG_VALUE);
 
   expect(await storage.getAllKeys()).toEqual(['journal']);
 });
 
 it('removes the chunks with their key', async () => {
-  const { storage, deviceStorage } = await createStorageWith(LONG_VALUE);
+  const { storage, deviceStorage } = await createStorageWithJournal(LONG_VALUE);
 
   await storage.multiRemove(['journal']);
 
@@ -82,7 +82,7 @@ it('removes the chunks with their key', async () => {
 });
 
 it('returns invalid JSON when a chunk inside a string is missing', async () => {
-  const { storage, deviceStorage } = await createStorageWith(
+  const { storage, deviceStorage } = await createStorageWithJournal(
     JSON.stringify([LONG_VALUE]),
   );
   deviceStorage.values.delete('journal:chunk:1');

@@ -7,7 +7,7 @@ export const MAX_CHUNK_LENGTH = 500_000;
 const MANIFEST_PATTERN = /^chunks:(\d{1,4})$/;
 export const CHUNK_KEY_SEPARATOR = ':chunk:';
 
-/** Invalid at any position of a JSON text, so a value with a missing chunk loads as damaged. */
+/** Invalid at any position of a JSON text, so a value with a missing chunk loads as corrupt. */
 const MISSING_CHUNK_MARKER = '\n<missing chunk>\n';
 
 function getChunkKey(key: string, index: number): string {

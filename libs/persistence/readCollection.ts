@@ -10,15 +10,15 @@ import {
 /** `value` holds the valid records, or the empty collection when there are none. */
 export type ReadResult = { key: CollectionKey; value: unknown } & (
   | { status: 'valid' | 'unreadable' | 'newerSchemaVersion' }
-  | { status: 'damaged'; rawValue: string }
+  | { status: 'corrupt'; rawValue: string }
 );
 
 function parseCollection(key: CollectionKey, rawValue: string): ReadResult {
   const emptyValue = EMPTY_USER_DATA[key];
-  const damagedResult: ReadResult = {
+  const corruptResult: ReadResult = {
     key,
     value: emptyValue,
-    status: 'damaged',
+    status: 'corrupt',
     rawValue,
   };
   const schema: v.GenericSchema = RECORD_SCHEMAS[key];
@@ -27,7 +27,7 @@ function parseCollection(key: CollectionKey, rawValue: string): ReadResult {
   try {
     value = JSON.parse(rawValue);
   } catch {
-    return damagedResult;
+    return corruptResult;
   }
 
   if (key === 'settings' && hasNewerSchemaVersion(value)) {
@@ -36,10 +36,10 @@ function parseCollection(key: CollectionKey, rawValue: string): ReadResult {
   if (!Array.isArray(emptyValue)) {
     return v.is(schema, value)
       ? { key, value, status: 'valid' }
-      : damagedResult;
+      : corruptResult;
   }
   if (!Array.isArray(value)) {
-    return damagedResult;
+    return corruptResult;
   }
   const validRecords = value.filter(record => v.is(schema, record));
   if (validRecords.length === value.length) {
@@ -48,7 +48,7 @@ function parseCollection(key: CollectionKey, rawValue: string): ReadResult {
   // A copy of the valid records would keep their text after the user deletes them.
   const invalidRecords = value.filter(record => !v.is(schema, record));
   return {
-    ...damagedResult,
+    ...corruptResult,
     value: validRecords,
     rawValue: JSON.stringify(invalidRecords),
   };

@@ -44,7 +44,7 @@ it('writes two collections in one transaction', async () => {
   expect(storage.writeCount).toBe(1);
 });
 
-it('deletes every key, including copies of damaged values', async () => {
+it('deletes every key, including copies of corrupt values', async () => {
   const { repository, storage } = await loadRepository({
     ...buildUserData(),
     [CORRUPT_JOURNAL_KEY]: '[{',
@@ -101,7 +101,7 @@ describe('when a read rejects', () => {
   });
 });
 
-describe('when a value is damaged', () => {
+describe('when a value is corrupt', () => {
   it.each([
     ['journal', '[{'],
     ['journal', ''],
@@ -113,7 +113,7 @@ describe('when a value is damaged', () => {
   ])('reports %s with the value %j', async (key, rawValue) => {
     const { status } = await loadRepository({ [key]: rawValue });
 
-    expect(status.damagedKeys).toEqual([key]);
+    expect(status.corruptKeys).toEqual([key]);
   });
 
   it('loads the valid records', async () => {

@@ -13,7 +13,7 @@ export interface StorageStatus {
   /** Collections whose read rejected. */
   unreadableKeys: CollectionKey[];
   /** Collections that held unparseable JSON or an invalid record. */
-  damagedKeys: CollectionKey[];
+  corruptKeys: CollectionKey[];
   hasNewerSchemaVersion: boolean;
 }
 
@@ -30,7 +30,7 @@ export interface Repository {
     changes: Partial<UserData>,
     corruptData?: CorruptData,
   ): Promise<void>;
-  /** Returns the stored copies of damaged values, and the damaged values that no write has replaced yet. */
+  /** Returns the stored copies of corrupt values, and the corrupt values that no write has replaced yet. */
   readCorruptData(): Promise<CorruptData>;
   deleteAllData(): Promise<void>;
 }
@@ -38,10 +38,10 @@ export interface Repository {
 export function createRepository(storage: Storage, clock: Clock): Repository {
   let unreadableKeys = COLLECTION_KEYS;
   let hasNewerSchemaVersion = false;
-  let damagedValues: Array<{ key: CollectionKey; rawValue: string }> = [];
+  let corruptValues: Array<{ key: CollectionKey; rawValue: string }> = [];
 
-  function copyDamagedValues(keys: CollectionKey[]): CorruptData {
-    const entries = damagedValues
+  function copyCorruptValues(keys: CollectionKey[]): CorruptData {
+    const entries = corruptValues
       .filter(({ key }) => keys.includes(key))
       .map(({ key, rawValue }) => [
         `${CORRUPT_DATA_KEY_PREFIX}${key}:${clock.getTimestamp()}`,
@@ -60,19 +60,19 @@ export function createRepository(storage: Storage, clock: Clock): Repository {
     hasNewerSchemaVersion = results.some(
       result => result.status === 'newerSchemaVersion',
     );
-    damagedValues = results.filter(result => result.status === 'damaged');
+    corruptValues = results.filter(result => result.status === 'corrupt');
 
     const data: unknown = Object.fromEntries(
       results.map(({ key, value }) => [key, value]),
     );
-    const damagedKeys = damagedValues.map(({ key }) => key);
+    const corruptKeys = corruptValues.map(({ key }) => key);
     return {
       data: data as UserData,
-      status: { unreadableKeys, damagedKeys, hasNewerSchemaVersion },
+      status: { unreadableKeys, corruptKeys, hasNewerSchemaVersion },
     };
   }
 
-  function assertLoaded(keys: CollectionKey[]): void {
+  function assertCollectionsLoaded(keys: CollectionKey[]): void {
     if (hasNewerSchemaVersion) {
       throw new ChangeRejectedError(
         'newerSchemaVersion',
@@ -93,29 +93,29 @@ export function createRepository(storage: Storage, clock: Clock): Repository {
     corruptData: CorruptData = {},
   ): Promise<void> {
     const keys = COLLECTION_KEYS.filter(key => changes[key] !== undefined);
-    assertLoaded(keys);
+    assertCollectionsLoaded(keys);
     const entries = Object.fromEntries(
       keys.map(key => [key, JSON.stringify(changes[key])]),
     );
     await storage.multiSet({
       ...corruptData,
-      ...copyDamagedValues(keys),
+      ...copyCorruptValues(keys),
       ...entries,
     });
-    damagedValues = damagedValues.filter(({ key }) => !keys.includes(key));
+    corruptValues = corruptValues.filter(({ key }) => !keys.includes(key));
   }
 
   async function readCorruptData(): Promise<CorruptData> {
     const storedKeys = await storage.getAllKeys();
-    const corruptKeys = storedKeys.filter(key =>
+    const copyKeys = storedKeys.filter(key =>
       key.startsWith(CORRUPT_DATA_KEY_PREFIX),
     );
     const entries = await Promise.all(
-      corruptKeys.map(async key => [key, (await storage.getItem(key)) ?? '']),
+      copyKeys.map(async key => [key, (await storage.getItem(key)) ?? '']),
     );
     return {
       ...Object.fromEntries(entries),
-      ...copyDamagedValues(COLLECTION_KEYS),
+      ...copyCorruptValues(COLLECTION_KEYS),
     };
   }
 
@@ -123,7 +123,7 @@ export function createRepository(storage: Storage, clock: Clock): Repository {
     await storage.multiRemove(await storage.getAllKeys());
     unreadableKeys = [];
     hasNewerSchemaVersion = false;
-    damagedValues = [];
+    corruptValues = [];
   }
 
   return {

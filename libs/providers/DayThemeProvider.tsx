@@ -3,8 +3,8 @@ import { selectLiturgicalDay } from '../redux/day';
 import { useAppSelector } from '../redux/hooks';
 import { selectProfileStatus } from '../redux/profile';
 import { selectSettings } from '../redux/settings';
-import { useToday } from './CurrentDateProvider';
 import { ThemeProvider } from './ThemeProvider';
+import { useToday } from './TodayProvider';
 
 /** Takes the color scheme from the settings and the accent from the day. Onboarding has the green of the app icon. */
 export function DayThemeProvider({ children }: PropsWithChildren): ReactNode {

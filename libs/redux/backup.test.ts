@@ -83,26 +83,26 @@ it('includes a draft that is not written yet', async () => {
   expect(drafts.map(draft => draft.body)).toEqual(['Half a thought']);
 });
 
-it('transfers stored copies and damaged values that have no copy yet', async () => {
+it('transfers stored copies and corrupt values that have no copy yet', async () => {
   const app = await loadStore({
     data: {
       'corruptData:reviews:2025': 'stored copy',
-      journal: 'damaged value',
+      journal: 'corrupt value',
     },
   });
   const storage = new FakeStorage();
 
   await restoreFile(await createBackupFile(app), storage);
 
-  expect(listCorruptValues(storage)).toEqual(['stored copy', 'damaged value']);
+  expect(listCorruptValues(storage)).toEqual(['stored copy', 'corrupt value']);
 });
 
-it('keeps a copy of a damaged value that the restore replaces', async () => {
-  const storage = new FakeStorage({ journal: 'damaged value' });
+it('keeps a copy of a corrupt value that the restore replaces', async () => {
+  const storage = new FakeStorage({ journal: 'corrupt value' });
 
   await restoreFile(await createBackupFile(await loadStore()), storage);
 
-  expect(listCorruptValues(storage)).toEqual(['damaged value']);
+  expect(listCorruptValues(storage)).toEqual(['corrupt value']);
 });
 
 it('does not overwrite an unreadable collection', async () => {

@@ -44,7 +44,7 @@ export function selectIsActionPinned(
   );
 }
 
-function setDayRecord(
+function upsertDayRecord(
   { data }: RootState,
   date: LocalDate,
   { action, commitmentId, isDone }: DailyAction,
@@ -65,7 +65,7 @@ export function pinDailyAction(date: LocalDate): AppThunk {
     const isPinNeeded =
       state.data.profile && !selectIsActionPinned(state, date);
     return isPinNeeded
-      ? setDayRecord(state, date, selectDailyAction(state, date))
+      ? upsertDayRecord(state, date, selectDailyAction(state, date))
       : {};
   });
 }
@@ -73,7 +73,7 @@ export function pinDailyAction(date: LocalDate): AppThunk {
 export function saveActionToggle(date: LocalDate): AppThunk {
   return commitChanges(state => {
     const dailyAction = selectDailyAction(state, date);
-    return setDayRecord(state, date, {
+    return upsertDayRecord(state, date, {
       ...dailyAction,
       isDone: !dailyAction.isDone,
     });

@@ -9,7 +9,7 @@ import {
 } from '../core/journal/drafts';
 import {
   removeEntry,
-  sortNewestFirst,
+  sortEntriesNewestFirst,
   upsertEntry,
 } from '../core/journal/entries';
 import { commitChanges } from './commitChanges';
@@ -26,7 +26,7 @@ function selectJournal(state: RootState): JournalEntry[] {
 
 export const selectSortedEntries = createSelector(
   [selectJournal],
-  sortNewestFirst,
+  sortEntriesNewestFirst,
 );
 
 /** Returns the saved entry that the draft with `draftId` edits. */

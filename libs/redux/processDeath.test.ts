@@ -30,7 +30,7 @@ import {
   saveRule,
 } from './rule';
 import { saveSettings } from './settings';
-import { acknowledgeDamage, deleteAllData } from './storage';
+import { acknowledgeCorruption, deleteAllData } from './storage';
 
 const WALK = { text: 'Walk', frequency: 'weekly' };
 
@@ -64,11 +64,11 @@ const OPERATIONS = {
     data: buildUserData({ profile: buildProfile({ lifeStage: 'husband' }) }),
     corruptData: {},
   }),
-  acknowledgeDamage: acknowledgeDamage(),
+  acknowledgeCorruption: acknowledgeCorruption(),
   deleteAllData: deleteAllData(),
 };
 
-/** Returns storage with a chunked journal, a draft and a damaged collection. */
+/** Returns storage with a chunked journal, a draft and a corrupt collection. */
 async function createStorage() {
   const storage = new FakeStorage(
     buildUserData({

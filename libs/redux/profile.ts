@@ -1,6 +1,6 @@
 import type { CalendarRegion } from '../common/liturgy';
 import type { CommitmentInput, LifeStage } from '../common/models';
-import { setRule } from '../core/rule/ruleChanges';
+import { replaceRule } from '../core/rule/ruleChanges';
 import { commitChanges } from './commitChanges';
 import { selectSettings } from './settings';
 import { selectAreCollectionsLoaded } from './storage';
@@ -42,7 +42,7 @@ export function saveOnboarding({
       reviewWeekday: 0,
     },
     settings: { ...selectSettings(state), calendarRegion },
-    commitments: setRule(state.data.commitments, rule, context),
+    commitments: replaceRule(state.data.commitments, rule, context),
   }));
 }
 

@@ -9,7 +9,7 @@ import {
   addCommitment,
   archiveCommitment,
   editCommitment,
-  setRule,
+  replaceRule,
 } from '../core/rule/ruleChanges';
 import { commitChanges } from './commitChanges';
 import { selectAreCollectionsLoaded } from './storage';
@@ -35,7 +35,7 @@ export const selectActiveCommitments = createSelector(
   listActiveCommitments,
 );
 
-/** True when damaged data left too few commitments. A rule that could not be loaded is not incomplete. */
+/** True when corrupt data left too few commitments. A rule that could not be loaded is not incomplete. */
 export function selectIsRuleIncomplete(state: RootState): boolean {
   return (
     selectAreCollectionsLoaded(state, ['commitments']) &&
@@ -85,6 +85,6 @@ export function saveCommitmentArchival(commitmentId: string): AppThunk {
 
 export function saveRule(inputs: CommitmentInput[]): AppThunk {
   return commitChanges(({ data }, context) => ({
-    commitments: setRule(data.commitments, inputs, context),
+    commitments: replaceRule(data.commitments, inputs, context),
   }));
 }

@@ -3,7 +3,7 @@ import type { StorageStatus } from '../persistence/repository';
 import { EMPTY_USER_DATA } from '../persistence/schemas';
 import { commitChanges } from './commitChanges';
 import { dataLoaded } from './dataSlice';
-import { damageAcknowledged, HEALTHY_STORAGE_STATUS } from './storageSlice';
+import { corruptionAcknowledged, HEALTHY_STORAGE_STATUS } from './storageSlice';
 import type { AppThunk, RootState } from './store';
 
 export function selectIsLoaded(state: RootState): boolean {
@@ -35,17 +35,17 @@ export function loadData(): AppThunk<StorageStatus> {
     });
 }
 
-/** Rewrites the damaged collections, which also stores a copy of their raw values, so the notice does not return. */
-export function acknowledgeDamage(): AppThunk {
+/** Rewrites the corrupt collections, which also stores a copy of their raw values, so the notice does not return. */
+export function acknowledgeCorruption(): AppThunk {
   return async dispatch => {
     await dispatch(
       commitChanges(({ data, storage }) =>
         Object.fromEntries(
-          storage.status.damagedKeys.map(key => [key, data[key]]),
+          storage.status.corruptKeys.map(key => [key, data[key]]),
         ),
       ),
     );
-    dispatch(damageAcknowledged());
+    dispatch(corruptionAcknowledged());
   };
 }
 

@@ -4,7 +4,7 @@ import { dataLoaded } from './dataSlice';
 
 export const HEALTHY_STORAGE_STATUS: StorageStatus = {
   unreadableKeys: [],
-  damagedKeys: [],
+  corruptKeys: [],
   hasNewerSchemaVersion: false,
 };
 
@@ -12,8 +12,8 @@ const storageSlice = createSlice({
   name: 'storage',
   initialState: { isLoaded: false, status: HEALTHY_STORAGE_STATUS },
   reducers: {
-    damageAcknowledged: state => {
-      state.status.damagedKeys = [];
+    corruptionAcknowledged: state => {
+      state.status.corruptKeys = [];
     },
   },
   extraReducers: builder => {
@@ -24,5 +24,5 @@ const storageSlice = createSlice({
   },
 });
 
-export const { damageAcknowledged } = storageSlice.actions;
+export const { corruptionAcknowledged } = storageSlice.actions;
 export const storageReducer = storageSlice.reducer;

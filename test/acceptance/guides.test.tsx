@@ -4,7 +4,7 @@ import { renderGuide } from '../guideSteps';
 import { getButton, getRadio } from '../queries';
 import { renderApp } from '../renderApp';
 
-describe('acceptance check 4', () => {
+describe('acceptance check 4: guide content about children', () => {
   const data = { profile: buildProfile({ lifeStage: 'youngMan' }) };
 
   async function switchToFather(user) {
@@ -36,7 +36,7 @@ describe('acceptance check 4', () => {
   });
 });
 
-describe('acceptance check 12', () => {
+describe('acceptance check 12: the smoke alarm guide', () => {
   it('shows the emergency banner in the smoke alarm guide', async () => {
     await renderGuide('Smoke alarms');
 

@@ -11,7 +11,7 @@ async function chooseCommitments(texts) {
   return user;
 }
 
-describe('acceptance check 1', () => {
+describe('acceptance check 1: the first rule', () => {
   it('opens onboarding on a fresh install', async () => {
     await renderApp({ storage: new FakeStorage() });
 

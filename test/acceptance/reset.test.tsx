@@ -3,7 +3,7 @@ import { getButton, getTab } from '../queries';
 import { renderApp } from '../renderApp';
 
 describe.each(['Today', 'Rule', 'Guides', 'Journal'])(
-  'acceptance check 10, from %s',
+  'acceptance check 10: Reset from %s',
   initialTab => {
     it('opens Reset in one tap', async () => {
       const { user } = await renderApp({ initialTab });

@@ -2,23 +2,23 @@ import { screen } from '@testing-library/react-native';
 import { buildRule } from '../builders';
 import { getButton, getTab } from '../queries';
 import { renderApp } from '../renderApp';
-import { pressButtons, selectChoice } from '../ruleSteps';
+import { pressButtons, pressReviewChoice } from '../ruleSteps';
 
-async function dropAndReplace(commitmentCount: number) {
+async function enterReviewDecisions(commitmentCount: number) {
   const { user } = await renderApp({
     date: '2025-07-13',
     data: { commitments: buildRule(commitmentCount) },
   });
   await pressButtons(user, /^Weekly review/);
-  await selectChoice(user, 'Morning offering', 'Drop');
-  await selectChoice(user, 'Pray the Rosary', 'Replace');
+  await pressReviewChoice(user, 'Morning offering', 'Drop');
+  await pressReviewChoice(user, 'Pray the Rosary', 'Replace');
   await user.paste(screen.getByLabelText('Replace with'), 'Holy hour');
   return user;
 }
 
-describe('acceptance check 7', () => {
+describe('acceptance check 7: the Sunday review', () => {
   it('shows the new commitment and archives the dropped one after a Sunday review', async () => {
-    const user = await dropAndReplace(4);
+    const user = await enterReviewDecisions(4);
 
     await pressButtons(user, 'Save review');
     await user.press(getTab('Rule'));
@@ -30,7 +30,7 @@ describe('acceptance check 7', () => {
   });
 
   it('drops one of 3 commitments when the review also adds one', async () => {
-    const user = await dropAndReplace(3);
+    const user = await enterReviewDecisions(3);
 
     await pressButtons(user, 'Add a commitment');
     await user.paste(screen.getByLabelText('New commitment'), 'Angelus');

@@ -3,7 +3,7 @@ import { buildRule } from '../builders';
 import { renderApp } from '../renderApp';
 import { pressButtons } from '../ruleSteps';
 
-describe('acceptance check 6', () => {
+describe('acceptance check 6: the minimum commitment count', () => {
   it('refuses to archive one of 3 active commitments, with the limit message', async () => {
     const { user, storage } = await renderApp({ initialTab: 'Rule' });
 

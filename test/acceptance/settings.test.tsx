@@ -5,7 +5,7 @@ import { openSettings, TWO_ENTRIES } from '../settingsSteps';
 
 const options = { data: { journal: TWO_ENTRIES } };
 
-describe('acceptance check 8', () => {
+describe('acceptance check 8: the journal export', () => {
   it('shares a .txt file with both entries, oldest first', async () => {
     const { user, exporter } = await openSettings(options);
 
@@ -23,7 +23,7 @@ describe('acceptance check 8', () => {
   });
 });
 
-describe('acceptance check 11', () => {
+describe('acceptance check 11: deleting all data', () => {
   it('returns to onboarding with an empty journal after DELETE', async () => {
     const { user } = await openSettings(options);
 

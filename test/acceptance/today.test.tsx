@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCheckIns, buildRule } from '../builders';
 import { renderApp } from '../renderApp';
 
-describe('acceptance check 2', () => {
+describe('acceptance check 2: the season', () => {
   it('shows Lent on Ash Wednesday 2025', async () => {
     await renderApp({ date: '2025-03-05' });
 
@@ -10,7 +10,7 @@ describe('acceptance check 2', () => {
   });
 });
 
-describe('acceptance check 3', () => {
+describe('acceptance check 3: the daily action', () => {
   it('shows the same action on a second launch of the same date', async () => {
     const { relaunchApp } = await renderApp();
     const firstActionText = screen.getByTestId('action-text').props.children;
@@ -23,7 +23,7 @@ describe('acceptance check 3', () => {
   });
 });
 
-describe('acceptance check 5', () => {
+describe('acceptance check 5: the evidence', () => {
   const options = {
     date: '2025-07-15',
     data: {

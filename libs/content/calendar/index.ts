@@ -16,7 +16,7 @@ import september from './months/september.json';
 import movableFeasts from './movableFeasts.json';
 import regions from './regions.json';
 
-// JSON imports widen string literals. index.test.ts validates the asserted types.
+// JSON imports widen string literals. calendar.test.ts validates the asserted types.
 
 export const MOVABLE_FEASTS = movableFeasts as readonly Feast[];
 

@@ -1,7 +1,7 @@
 import { getLiturgicalDay } from '../liturgy/liturgicalDay';
 import { getDailyAction } from './dailyAction';
 
-function getActionOn(date, overrides = {}) {
+function getActionForDate(date, overrides = {}) {
   return getDailyAction({
     day: getLiturgicalDay(date, 'united-states'),
     lifeStage: 'father',
@@ -21,7 +21,7 @@ describe('pool order', () => {
     ['Saturday', 'weekday', '2027-01-16'],
     ['a Friday memorial without its own action', 'friday', '2027-02-05'],
   ])('on %s selects from the %s pool', (_, pool, date) => {
-    expect(getActionOn(date).action.pool).toBe(pool);
+    expect(getActionForDate(date).action.pool).toBe(pool);
   });
 
   it.each([
@@ -30,7 +30,7 @@ describe('pool order', () => {
     ['commitment', '2027-02-10', 'ash_wednesday'],
     ['weekday', '2027-04-05', 'annunciation_of_the_lord'],
   ])('prefers the celebration to the %s pool', (_, date, celebrationId) => {
-    expect(getActionOn(date).action.celebrationId).toBe(celebrationId);
+    expect(getActionForDate(date).action.celebrationId).toBe(celebrationId);
   });
 
   it.each([
@@ -38,14 +38,16 @@ describe('pool order', () => {
     ['husband', 'celebration-09'],
     ['father', 'celebration-10'],
   ])('selects the Holy Family action for %s', (lifeStage, actionId) => {
-    expect(getActionOn('2027-12-26', { lifeStage }).action.id).toBe(actionId);
+    expect(getActionForDate('2027-12-26', { lifeStage }).action.id).toBe(
+      actionId,
+    );
   });
 
   it('throws when the pool is empty', () => {
     const goodFriday = getLiturgicalDay('2027-03-26', 'general');
     const day = { ...goodFriday, celebration: null };
 
-    expect(() => getActionOn(day.date, { day })).toThrow(
+    expect(() => getActionForDate(day.date, { day })).toThrow(
       'pool "friday" has no action for season "triduum" and lifeStage "father"',
     );
   });
@@ -54,18 +56,22 @@ describe('pool order', () => {
 describe('pool index', () => {
   it('advances by one each day in the weekday pool', () => {
     expect(
-      ['2027-01-11', '2027-01-12'].map(date => getActionOn(date).action.id),
+      ['2027-01-11', '2027-01-12'].map(
+        date => getActionForDate(date).action.id,
+      ),
     ).toEqual(['ordinary-02', 'ordinary-03']);
   });
 
   it('advances by one each week in a weekly pool', () => {
     expect(
-      ['2027-01-15', '2027-01-22'].map(date => getActionOn(date).action.id),
+      ['2027-01-15', '2027-01-22'].map(
+        date => getActionForDate(date).action.id,
+      ),
     ).toEqual(['friday-01', 'friday-02']);
   });
 
   it('wraps a negative day number', () => {
-    expect(getActionOn('1969-12-31').action.id).toBe('commitment-19');
+    expect(getActionForDate('1969-12-31').action.id).toBe('commitment-19');
   });
 });
 
@@ -73,7 +79,7 @@ describe('commitment action', () => {
   it('rotates through unkeptCommitmentIds by week', () => {
     const dates = ['2027-01-13', '2027-01-20', '2027-01-27', '2027-02-03'];
 
-    expect(dates.map(date => getActionOn(date).commitmentId)).toEqual([
+    expect(dates.map(date => getActionForDate(date).commitmentId)).toEqual([
       'confession',
       'examen',
       'rosary',
@@ -83,7 +89,7 @@ describe('commitment action', () => {
 
   it('falls back to the weekday pool when unkeptCommitmentIds is empty', () => {
     expect(
-      getActionOn('2027-01-13', { unkeptCommitmentIds: [] }),
+      getActionForDate('2027-01-13', { unkeptCommitmentIds: [] }),
     ).toMatchObject({ action: { pool: 'weekday' }, commitmentId: undefined });
   });
 
@@ -91,13 +97,13 @@ describe('commitment action', () => {
     ['a Thursday', '2027-01-14'],
     ['Ash Wednesday', '2027-02-10'],
   ])('has no commitmentId on %s', (_, date) => {
-    expect(getActionOn(date).commitmentId).toBeUndefined();
+    expect(getActionForDate(date).commitmentId).toBeUndefined();
   });
 });
 
 describe('pinning', () => {
   function getRecordedAction(dayRecord, overrides = {}) {
-    const { action, ...rest } = getActionOn(dayRecord.date, {
+    const { action, ...rest } = getActionForDate(dayRecord.date, {
       dayRecord,
       ...overrides,
     });
@@ -105,7 +111,7 @@ describe('pinning', () => {
   }
 
   it('is not done without a dayRecord', () => {
-    expect(getActionOn('2027-01-11').isDone).toBe(false);
+    expect(getActionForDate('2027-01-11').isDone).toBe(false);
   });
 
   it('prefers the recorded action to the one for the date', () => {

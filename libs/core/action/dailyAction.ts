@@ -48,7 +48,7 @@ function getPoolForWeekday(
   }
 }
 
-function selectAction({
+function computeAction({
   day,
   lifeStage,
   unkeptCommitmentIds,
@@ -108,6 +108,6 @@ function findPinnedAction({
  * when `dayRecord.actionId` is unknown, or when `lifeStage` hides a pinned action that is not done.
  */
 export function getDailyAction(input: DailyActionInput): DailyAction {
-  const selection = findPinnedAction(input) ?? selectAction(input);
+  const selection = findPinnedAction(input) ?? computeAction(input);
   return { ...selection, isDone: input.dayRecord?.actionDone ?? false };
 }

@@ -1,5 +1,5 @@
 import type { EntryKind, JournalEntry } from '../../common/models';
-import { sortNewestFirst } from '../journal/entries';
+import { sortEntriesNewestFirst } from '../journal/entries';
 import { replaceLineBreaks } from '../text/text';
 
 /** Writes each entry, oldest first, as a `YYYY-MM-DD — title` line, its body and a blank line. */
@@ -7,7 +7,7 @@ export function formatJournalExport(
   entries: JournalEntry[],
   fallbackTitles: Record<EntryKind, string>,
 ): string {
-  return sortNewestFirst(entries)
+  return sortEntriesNewestFirst(entries)
     .reverse()
     .map(({ date, kind, title = '', body }) => {
       const heading = replaceLineBreaks(title).trim() || fallbackTitles[kind];

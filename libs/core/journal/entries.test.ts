@@ -6,7 +6,7 @@ import {
   buildLongEntry,
 } from '../../../test/journalBuilders';
 import { matchRejection } from '../../../test/rejections';
-import { sortNewestFirst, upsertEntry, validateDraft } from './entries';
+import { sortEntriesNewestFirst, upsertEntry, validateDraft } from './entries';
 
 const context = buildContext('2025-07-16');
 
@@ -88,7 +88,7 @@ describe('upsertEntry', () => {
   });
 });
 
-describe('sortNewestFirst', () => {
+describe('sortEntriesNewestFirst', () => {
   it('orders by date, then createdAt', () => {
     const journal = [
       buildLineEntry('2025-07-13'),
@@ -101,7 +101,7 @@ describe('sortNewestFirst', () => {
       buildLongEntry(),
     ];
 
-    expect(sortNewestFirst(journal).map(entry => entry.id)).toEqual([
+    expect(sortEntriesNewestFirst(journal).map(entry => entry.id)).toEqual([
       'entry-2025-07-14',
       'neighbor',
       'entry-2025-07-13',
@@ -115,7 +115,7 @@ describe('sortNewestFirst', () => {
       buildLongEntry({ id: 'second' }),
     ];
 
-    expect(sortNewestFirst(journal).map(entry => entry.id)).toEqual([
+    expect(sortEntriesNewestFirst(journal).map(entry => entry.id)).toEqual([
       'second',
       'first',
     ]);

@@ -84,7 +84,10 @@ export function upsertEntry(
   ];
 }
 
-function compareNewestFirst(first: JournalEntry, second: JournalEntry): number {
+function compareEntriesNewestFirst(
+  first: JournalEntry,
+  second: JournalEntry,
+): number {
   if (first.date !== second.date) {
     return first.date < second.date ? 1 : -1;
   }
@@ -95,6 +98,8 @@ function compareNewestFirst(first: JournalEntry, second: JournalEntry): number {
 }
 
 /** Sorts by `date`, then `createdAt`, then stored order, all descending. */
-export function sortNewestFirst(journal: JournalEntry[]): JournalEntry[] {
-  return [...journal].reverse().sort(compareNewestFirst);
+export function sortEntriesNewestFirst(
+  journal: JournalEntry[],
+): JournalEntry[] {
+  return [...journal].reverse().sort(compareEntriesNewestFirst);
 }

@@ -9,7 +9,7 @@ import { getEaster } from './computus';
 import {
   type DayOfYear,
   getDayOfYear,
-  getWeekStart,
+  getSundayOnOrBeforeInYear,
   moveToAdjacentSunday,
 } from './dayOfYear';
 
@@ -28,7 +28,7 @@ export interface CalendarYear {
 /** January 6, or the Sunday in January 2-8 (Universal Norms, 7 and 37). */
 function getEpiphany(year: number, rules: RegionRules): DayOfYear {
   if (rules.sundayFeastIds.includes(FeastId.Epiphany)) {
-    return getWeekStart(year, getDayOfYear(year, 1, 8));
+    return getSundayOnOrBeforeInYear(year, getDayOfYear(year, 1, 8));
   }
   const january6 = getDayOfYear(year, 1, 6);
   return rules.adjacentSundayFeastIds.includes(FeastId.Epiphany)
@@ -38,13 +38,13 @@ function getEpiphany(year: number, rules: RegionRules): DayOfYear {
 
 /** The Sunday after January 6 (Universal Norms, 38), or the next day when Epiphany is on that Sunday. */
 function getBaptism(year: number, epiphany: DayOfYear): DayOfYear {
-  const sunday = getWeekStart(year, getDayOfYear(year, 1, 13));
+  const sunday = getSundayOnOrBeforeInYear(year, getDayOfYear(year, 1, 13));
   return sunday === epiphany ? sunday + 1 : sunday;
 }
 
 /** The Sunday in December 26-31, or December 30 when there is none (Universal Norms, 35). */
 function getHolyFamily(year: number): DayOfYear {
-  const sunday = getWeekStart(year, getDayOfYear(year, 12, 31));
+  const sunday = getSundayOnOrBeforeInYear(year, getDayOfYear(year, 12, 31));
   return sunday === getDayOfYear(year, 12, 25)
     ? getDayOfYear(year, 12, 30)
     : sunday;
@@ -74,7 +74,7 @@ export function getCalendarYear(
         easter +
         CORPUS_CHRISTI_THURSDAY_OFFSET +
         getSundayOffset(FeastId.CorpusChristi),
-      advent: getWeekStart(year, getDayOfYear(year, 12, 3)),
+      advent: getSundayOnOrBeforeInYear(year, getDayOfYear(year, 12, 3)),
       holyFamily: getHolyFamily(year),
     },
   };

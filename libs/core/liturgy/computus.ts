@@ -1,5 +1,9 @@
 import { DAYS_PER_WEEK } from '../date/localDate';
-import { type DayOfYear, getDayOfYear, getWeekStart } from './dayOfYear';
+import {
+  type DayOfYear,
+  getDayOfYear,
+  getSundayOnOrBeforeInYear,
+} from './dayOfYear';
 
 const METONIC_CYCLE_YEARS = 19;
 const LUNAR_MONTH_DAYS = 30;
@@ -21,5 +25,5 @@ function getFullMoonOffset(year: number): number {
 /** The Gregorian computus: Easter is the first Sunday after the Paschal full moon. */
 export function getEaster(year: number): DayOfYear {
   const fullMoon = getDayOfYear(year, 3, 21) + getFullMoonOffset(year);
-  return getWeekStart(year, fullMoon) + DAYS_PER_WEEK;
+  return getSundayOnOrBeforeInYear(year, fullMoon) + DAYS_PER_WEEK;
 }

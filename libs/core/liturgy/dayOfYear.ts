@@ -42,7 +42,10 @@ export function getWeekdayInYear(year: number, dayOfYear: DayOfYear): number {
 }
 
 /** Returns the Sunday on or before `dayOfYear`. */
-export function getWeekStart(year: number, dayOfYear: DayOfYear): DayOfYear {
+export function getSundayOnOrBeforeInYear(
+  year: number,
+  dayOfYear: DayOfYear,
+): DayOfYear {
   return dayOfYear - getWeekdayInYear(year, dayOfYear);
 }
 
@@ -56,6 +59,6 @@ export function moveToAdjacentSunday(
   dayOfYear: DayOfYear,
 ): DayOfYear {
   return isSaturdayOrMonday(getWeekdayInYear(year, dayOfYear))
-    ? getWeekStart(year, dayOfYear + 1)
+    ? getSundayOnOrBeforeInYear(year, dayOfYear + 1)
     : dayOfYear;
 }

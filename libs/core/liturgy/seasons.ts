@@ -5,7 +5,11 @@ import type {
 } from '../../common/liturgy';
 import { DAYS_PER_WEEK, Weekday } from '../date/localDate';
 import type { CalendarYear } from './calendarYear';
-import { type DayOfYear, getDayOfYear, getWeekStart } from './dayOfYear';
+import {
+  type DayOfYear,
+  getDayOfYear,
+  getSundayOnOrBeforeInYear,
+} from './dayOfYear';
 
 const ASH_WEDNESDAY_OFFSET = -46;
 const HOLY_THURSDAY_OFFSET = -3;
@@ -44,7 +48,9 @@ export function getSeasonWeek(
   const ashWednesday = easter + ASH_WEDNESDAY_OFFSET;
   const christmas = getDayOfYear(year, 12, 25);
   const countWeeksSince = (start: DayOfYear): number =>
-    Math.floor((dayOfYear - getWeekStart(year, start)) / DAYS_PER_WEEK);
+    Math.floor(
+      (dayOfYear - getSundayOnOrBeforeInYear(year, start)) / DAYS_PER_WEEK,
+    );
 
   if (dayOfYear <= baptism) {
     // January 1 is seven days after Christmas, so it is always in week 2.

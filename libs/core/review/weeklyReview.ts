@@ -12,7 +12,7 @@ import { getPeriodKey } from '../date/period';
 import {
   createCommitment,
   listActiveCommitments,
-  markArchived,
+  markCommitmentArchived,
   replaceCommitment,
 } from '../rule/commitments';
 import { assertValidRule } from '../rule/ruleValidation';
@@ -52,7 +52,7 @@ function applyDecision(
     case 'keep':
       return [commitment];
     case 'drop':
-      return [markArchived(commitment, context)];
+      return [markCommitmentArchived(commitment, context)];
     case 'replace':
       return replaceCommitment(commitment, decision.replacement, context);
   }

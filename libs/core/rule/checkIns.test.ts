@@ -34,7 +34,7 @@ it.each([
 ])('refuses to check %s for %s', (commitmentId, periodKey) => {
   expect(() =>
     toggleCheckIn(buildUserData(), commitmentId, periodKey, context),
-  ).toThrow(matchRejection('periodLocked'));
+  ).toThrow(matchRejection('periodClosed'));
 });
 
 it('updates the existing check-in of a period', () => {
@@ -59,7 +59,7 @@ it('refuses the day before a commitment started', () => {
   });
 
   expect(() => toggleCheckIn(data, 'offering', '2027-01-03', context)).toThrow(
-    matchRejection('periodLocked'),
+    matchRejection('periodClosed'),
   );
 });
 

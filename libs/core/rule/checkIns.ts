@@ -20,9 +20,9 @@ function invertCheckIn(
     checkIn =>
       checkIn.periodKey === periodKey && checkIn.commitmentId === commitmentId,
   );
-  const next = checkIns.slice();
+  const nextCheckIns = checkIns.slice();
   if (index === -1) {
-    next.push({
+    nextCheckIns.push({
       id: context.generateId(),
       commitmentId,
       periodKey,
@@ -30,9 +30,13 @@ function invertCheckIn(
       updatedAt,
     });
   } else {
-    next[index] = { ...next[index], kept: !next[index].kept, updatedAt };
+    nextCheckIns[index] = {
+      ...nextCheckIns[index],
+      kept: !nextCheckIns[index].kept,
+      updatedAt,
+    };
   }
-  return next;
+  return nextCheckIns;
 }
 
 /** Inverts the one check-in of a commitment and period. Only the current and previous periods are writable. */
@@ -57,7 +61,7 @@ export function toggleCheckIn(
     .map(period => period.key);
   if (!editableKeys.includes(periodKey)) {
     throw new ChangeRejectedError(
-      'periodLocked',
+      'periodClosed',
       `periodKey must be one of ${editableKeys.join(', ')}, received "${periodKey}"`,
     );
   }

@@ -40,7 +40,7 @@ export function createCommitment(
   };
 }
 
-export function markArchived(
+export function markCommitmentArchived(
   commitment: Commitment,
   { today, timestamp }: ChangeContext,
 ): Commitment {
@@ -57,7 +57,10 @@ export function replaceCommitment(
 ): [Commitment, Commitment] {
   const successor = createCommitment(input, context);
   return [
-    { ...markArchived(commitment, context), replacedById: successor.id },
+    {
+      ...markCommitmentArchived(commitment, context),
+      replacedById: successor.id,
+    },
     successor,
   ];
 }

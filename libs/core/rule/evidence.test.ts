@@ -1,16 +1,16 @@
 import { buildCheckIns, buildCommitment } from '../../../test/builders';
-import { getEvidenceLine } from '../../localization/evidenceLabels';
+import { getEvidenceLabel } from '../../localization/evidenceLabels';
 import { listEvidence } from './evidence';
 
 const TODAY = '2027-04-14';
 
-function getLine(commitmentFields, checkIns = []) {
+function getLabel(commitmentFields, checkIns = []) {
   const [evidence] = listEvidence(
     [buildCommitment(commitmentFields)],
     checkIns,
     TODAY,
   );
-  return getEvidenceLine(evidence);
+  return getEvidenceLabel(evidence);
 }
 
 it.each([
@@ -28,7 +28,7 @@ it.each([
 ])(
   'ends the %s window with the current period',
   (frequency, periodKeys, expected) => {
-    expect(getLine({ frequency }, buildCheckIns('offering', periodKeys))).toBe(
+    expect(getLabel({ frequency }, buildCheckIns('offering', periodKeys))).toBe(
       expected,
     );
   },
@@ -41,7 +41,7 @@ it.each([
 ])(
   'starts the %s window no earlier than the period of %s',
   (frequency, startDate, expected) => {
-    expect(getLine({ frequency, startDate })).toBe(expected);
+    expect(getLabel({ frequency, startDate })).toBe(expected);
   },
 );
 
@@ -56,7 +56,7 @@ it.each([
   'words the first %s period with check-ins %j as "%s"',
   (frequency, periodKeys, expected) => {
     expect(
-      getLine(
+      getLabel(
         { frequency, startDate: TODAY },
         buildCheckIns('offering', periodKeys),
       ),
@@ -69,9 +69,9 @@ it.each([
   ['a future period', buildCheckIns('offering', ['2027-04-15'])],
   ['another commitment', buildCheckIns('examen', [TODAY])],
 ])('does not count the check-in of %s', (_description, checkIns) => {
-  expect(getLine({}, checkIns)).toBe('Kept 0 of the last 7 days');
+  expect(getLabel({}, checkIns)).toBe('Kept 0 of the last 7 days');
 });
 
 it('shows the first period when the start date is in the future', () => {
-  expect(getLine({ startDate: '2027-04-15' })).toBe('Starts today');
+  expect(getLabel({ startDate: '2027-04-15' })).toBe('Starts today');
 });

@@ -8,7 +8,7 @@ import {
   addCommitment,
   archiveCommitment,
   editCommitment,
-  setRule,
+  replaceRule,
 } from './ruleChanges';
 
 const context = buildContext('2027-01-04');
@@ -147,7 +147,7 @@ describe('archiveCommitment', () => {
   });
 });
 
-describe('setRule', () => {
+describe('replaceRule', () => {
   const inputs = [
     buildInput('Morning offering'),
     buildInput('Walk'),
@@ -155,20 +155,20 @@ describe('setRule', () => {
   ];
 
   it('keeps a remaining commitment that is chosen again', () => {
-    expect(setRule(buildRule(2), inputs, context)[0]).toEqual(
+    expect(replaceRule(buildRule(2), inputs, context)[0]).toEqual(
       buildCommitment(),
     );
   });
 
   it('archives a remaining commitment that is not chosen', () => {
-    expect(setRule(buildRule(2), inputs, context)[1]).toMatchObject({
+    expect(replaceRule(buildRule(2), inputs, context)[1]).toMatchObject({
       id: 'rosary',
       status: 'archived',
     });
   });
 
   it('refuses two commitments', () => {
-    expect(() => setRule([], inputs.slice(1), context)).toThrow(
+    expect(() => replaceRule([], inputs.slice(1), context)).toThrow(
       matchRejection('tooFewCommitments'),
     );
   });

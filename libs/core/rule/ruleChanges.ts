@@ -7,7 +7,7 @@ import {
   createCommitment,
   getActiveCommitment,
   listActiveCommitments,
-  markArchived,
+  markCommitmentArchived,
   replaceCommitment,
 } from './commitments';
 import { findByText, normalizeCommitmentText } from './commitmentText';
@@ -29,9 +29,9 @@ export function addCommitment(
   input: CommitmentInput,
   context: ChangeContext,
 ): Commitment[] {
-  const next = [...commitments, createCommitment(input, context)];
-  assertValidRule(commitments, next, 'tooFewCommitments');
-  return next;
+  const nextCommitments = [...commitments, createCommitment(input, context)];
+  assertValidRule(commitments, nextCommitments, 'tooFewCommitments');
+  return nextCommitments;
 }
 
 export function editCommitment(
@@ -41,11 +41,11 @@ export function editCommitment(
   context: ChangeContext,
 ): Commitment[] {
   const target = getActiveCommitment(commitments, commitmentId);
-  const next = commitments.flatMap(commitment =>
+  const nextCommitments = commitments.flatMap(commitment =>
     commitment === target ? applyInput(commitment, input, context) : commitment,
   );
-  assertValidRule(commitments, next, 'tooFewCommitments');
-  return next;
+  assertValidRule(commitments, nextCommitments, 'tooFewCommitments');
+  return nextCommitments;
 }
 
 export function archiveCommitment(
@@ -54,15 +54,17 @@ export function archiveCommitment(
   context: ChangeContext,
 ): Commitment[] {
   const target = getActiveCommitment(commitments, commitmentId);
-  const next = commitments.map(commitment =>
-    commitment === target ? markArchived(commitment, context) : commitment,
+  const nextCommitments = commitments.map(commitment =>
+    commitment === target
+      ? markCommitmentArchived(commitment, context)
+      : commitment,
   );
-  assertValidRule(commitments, next, 'tooManyCommitments');
-  return next;
+  assertValidRule(commitments, nextCommitments, 'tooManyCommitments');
+  return nextCommitments;
 }
 
 /** Makes `inputs` the active rule. An active commitment with the same text keeps its history; the others are archived. */
-export function setRule(
+export function replaceRule(
   commitments: Commitment[],
   inputs: CommitmentInput[],
   context: ChangeContext,
@@ -75,13 +77,13 @@ export function setRule(
     const input = findByText(inputs, commitment.text);
     return input
       ? applyInput(commitment, input, context)
-      : markArchived(commitment, context);
+      : markCommitmentArchived(commitment, context);
   });
   const addedCommitments = inputs
     .filter(input => !findByText(activeCommitments, input.text))
     .map(input => createCommitment(input, context));
 
-  const next = [...updatedCommitments, ...addedCommitments];
-  assertValidRule(commitments, next);
-  return next;
+  const nextCommitments = [...updatedCommitments, ...addedCommitments];
+  assertValidRule(commitments, nextCommitments);
+  return nextCommitments;
 }

@@ -21,15 +21,15 @@ export function validateActiveCount(
 }
 
 /**
- * Throws unless `next` has 3 to 5 active commitments and each new or edited one has valid text.
- * `allowedReason` lets a rule that damaged data left outside the range move toward it one step at a time.
+ * Throws unless `nextCommitments` has 3 to 5 active commitments and each new or edited one has valid text.
+ * `allowedReason` lets a rule that corrupt data left outside the range move toward it one step at a time.
  */
 export function assertValidRule(
-  previous: Commitment[],
-  next: Commitment[],
+  previousCommitments: Commitment[],
+  nextCommitments: Commitment[],
   allowedReason?: CountRejectionReason,
 ): void {
-  const activeCommitments = listActiveCommitments(next);
+  const activeCommitments = listActiveCommitments(nextCommitments);
   const countReason = validateActiveCount(activeCommitments.length);
   if (countReason && countReason !== allowedReason) {
     throw new ChangeRejectedError(
@@ -39,7 +39,7 @@ export function assertValidRule(
   }
 
   const changedCommitments = activeCommitments.filter(
-    commitment => !previous.includes(commitment),
+    commitment => !previousCommitments.includes(commitment),
   );
   for (const commitment of changedCommitments) {
     const otherCommitments = activeCommitments.filter(

@@ -12,15 +12,15 @@ import {
   listDayTags,
 } from '../../../libs/localization/dayLabels';
 import { formatDate } from '../../../libs/localization/formatDate';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
 import { useTheme } from '../../../libs/providers/ThemeProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 import {
   ACCENT_COLORS,
   applyOpacity,
   DAY_MARK_COLORS,
 } from '../../../libs/styles/colors';
 import { RADIUS } from '../../../libs/styles/layout';
-import { getObservance, OBSERVANCE_ICONS } from './observance';
+import { getDayMarker, DAY_MARKER_ICONS } from './dayMarker';
 
 interface DayCellProps {
   day: LiturgicalDay;
@@ -28,12 +28,12 @@ interface DayCellProps {
   onPress: () => void;
 }
 
-/** The selection is filled and today is outlined. An observance has an icon in place of the color bar. */
+/** The selection is filled and today is outlined. A day marker is an icon in place of the color bar. */
 export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
   const { t } = useTranslation('calendar');
   const { colors, colorScheme } = useTheme();
   const isToday = day.date === useToday();
-  const observance = getObservance(day);
+  const dayMarker = getDayMarker(day);
   const dayColor = DAY_MARK_COLORS[day.color][colorScheme];
   const markColor = isSelected ? colors.onAccent : dayColor;
   const label = [
@@ -57,7 +57,7 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
         collapsable={false}
         style={[
           styles.background,
-          observance && { backgroundColor: applyOpacity(dayColor, 0.13) },
+          dayMarker && { backgroundColor: applyOpacity(dayColor, 0.13) },
           isToday &&
             !isSelected && [styles.outline, { borderColor: colors.text }],
           isSelected && {
@@ -66,7 +66,7 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
         ]}
       />
       <AppText
-        variant={observance || isToday || isSelected ? 'row' : 'body'}
+        variant={dayMarker || isToday || isSelected ? 'row' : 'body'}
         color={isSelected ? 'onAccent' : 'text'}
         isScaleLimited
         style={styles.number}
@@ -74,9 +74,9 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
         {getDateParts(day.date).day}
       </AppText>
       <View style={styles.mark}>
-        {observance ? (
+        {dayMarker ? (
           <Icon
-            name={OBSERVANCE_ICONS[observance]}
+            name={DAY_MARKER_ICONS[dayMarker]}
             color={markColor}
             size={14}
           />

@@ -15,11 +15,11 @@ import {
 import { listMonthWeeks } from '../../../libs/core/date/monthGrid';
 import { getLiturgicalDay } from '../../../libs/core/liturgy/liturgicalDay';
 import { formatDate } from '../../../libs/localization/formatDate';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
 import { useTheme } from '../../../libs/providers/ThemeProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 import { DayCell } from './DayCell';
+import { DAY_MARKER_ICONS, DAY_MARKERS } from './dayMarker';
 import { MonthNavigation } from './MonthNavigation';
-import { OBSERVANCE_ICONS, OBSERVANCES } from './observance';
 
 interface MonthCardProps {
   region: CalendarRegion;
@@ -27,7 +27,7 @@ interface MonthCardProps {
   onSelect: (date: LocalDate) => void;
 }
 
-// The label of each cell has the weekday and the observance, so screen readers skip the next two components.
+// The label of each cell has the weekday and the day marker, so screen readers skip the next two components.
 
 function WeekdayRow(): ReactNode {
   const sunday = getSundayOnOrBefore(useToday());
@@ -53,15 +53,15 @@ function Legend(): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.legend}>
-      {OBSERVANCES.map(observance => (
-        <View key={observance} style={styles.legendItem}>
+      {DAY_MARKERS.map(dayMarker => (
+        <View key={dayMarker} style={styles.legendItem}>
           <Icon
-            name={OBSERVANCE_ICONS[observance]}
+            name={DAY_MARKER_ICONS[dayMarker]}
             color={colors.mutedText}
             size={14}
           />
           <AppText variant="caption" color="mutedText" isScaleLimited>
-            {t(`observance.${observance}`)}
+            {t(`dayMarker.${dayMarker}`)}
           </AppText>
         </View>
       ))}

@@ -7,8 +7,8 @@ import { Button } from '../../../libs/components/Button';
 import { IconButton } from '../../../libs/components/IconButton';
 import { getMonthStart } from '../../../libs/core/date/monthGrid';
 import { formatDate } from '../../../libs/localization/formatDate';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
 import { createStylesHook } from '../../../libs/providers/ThemeProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 
 interface MonthNavigationProps {
   selectedDate: LocalDate;

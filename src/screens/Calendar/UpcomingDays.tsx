@@ -14,8 +14,8 @@ import { isSunday } from '../../../libs/core/liturgy/dayPredicates';
 import { listUpcomingDays } from '../../../libs/core/liturgy/upcomingDays';
 import { getDayTitle, listDayTags } from '../../../libs/localization/dayLabels';
 import { formatDate } from '../../../libs/localization/formatDate';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
 import { useTheme } from '../../../libs/providers/ThemeProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 
 const UPCOMING_DAY_COUNT = 5;
 
@@ -45,19 +45,19 @@ export function UpcomingDays({
   function renderRow(day: LiturgicalDay): ReactNode {
     const title = getDayTitle(day);
     const summary = getDaySummary(day);
-    const daysAway = t('daysAway', {
+    const countdownLabel = t('daysAway', {
       count: countDaysBetween(today, day.date),
     });
     return (
       <ListRow
         key={day.date}
-        aria-label={[title, summary, daysAway].join(', ')}
+        aria-label={[title, summary, countdownLabel].join(', ')}
         title={title}
-        subtitle={isLargeText ? `${summary} · ${daysAway}` : summary}
+        subtitle={isLargeText ? `${summary} · ${countdownLabel}` : summary}
         trailing={
           !isLargeText && (
             <AppText variant="caption" color="mutedText">
-              {daysAway}
+              {countdownLabel}
             </AppText>
           )
         }

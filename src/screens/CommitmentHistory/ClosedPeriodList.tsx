@@ -11,7 +11,7 @@ import { HintText } from '../../../libs/components/HintText';
 import { MonthList } from '../../../libs/components/MonthList';
 import { listClosedPeriods } from '../../../libs/core/rule/history';
 import { formatHistoryPeriod } from '../../../libs/localization/periodLabels';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectCheckIns } from '../../../libs/redux/rule';
 import { selectAreCollectionsLoaded } from '../../../libs/redux/storage';

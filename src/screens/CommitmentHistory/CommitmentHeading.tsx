@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { Commitment } from '../../../libs/common/models';
 import { PageHeading } from '../../../libs/components/PageHeading';
 import type { Evidence } from '../../../libs/core/rule/evidence';
-import { getEvidenceLine } from '../../../libs/localization/evidenceLabels';
+import { getEvidenceLabel } from '../../../libs/localization/evidenceLabels';
 import {
   formatCommitmentDates,
   prefixFrequency,
 } from '../../../libs/localization/periodLabels';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 
 interface CommitmentHeadingProps {
   commitment: Commitment;
@@ -29,7 +29,7 @@ export function CommitmentHeading({
         evidence ? dates : t('archivedTitle'),
       )}
       title={commitment.text}
-      subtitle={evidence ? getEvidenceLine(evidence) : dates}
+      subtitle={evidence ? getEvidenceLabel(evidence) : dates}
     />
   );
 }

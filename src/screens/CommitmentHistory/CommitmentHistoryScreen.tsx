@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../../libs/common/routes';
 import { Header } from '../../../libs/components/Header';
 import { Screen } from '../../../libs/components/Screen';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectCommitment, selectEvidence } from '../../../libs/redux/rule';
 import { StorageNotices } from '../shared/StorageNotices';

@@ -19,10 +19,10 @@ export function ContentsButton({
 }: ContentsButtonProps): ReactNode {
   const { t } = useTranslation('guides');
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function handleSelect(heading: string): void {
-    setIsOpen(false);
+    setIsDialogOpen(false);
     onSelect(heading);
   }
 
@@ -34,11 +34,14 @@ export function ContentsButton({
         variant="neutral"
         size="small"
         isScaleLimited
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsDialogOpen(true)}
         style={styles.button}
       />
-      {isOpen && (
-        <BottomDialog title={t('contents')} onClose={() => setIsOpen(false)}>
+      {isDialogOpen && (
+        <BottomDialog
+          title={t('contents')}
+          onClose={() => setIsDialogOpen(false)}
+        >
           <RowList>
             {headings.map(heading => (
               <ListRow

@@ -11,7 +11,7 @@ import {
   getMysterySet,
   orderSectionsForDate,
 } from '../../../libs/core/guides/rosary';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 import { ContentsButton } from './ContentsButton';
 import { EmergencyBanner } from './EmergencyBanner';
 import { GuideFooter } from './GuideFooter';

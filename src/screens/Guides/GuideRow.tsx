@@ -8,8 +8,8 @@ import {
   getMysterySet,
   ROSARY_GUIDE_ID,
 } from '../../../libs/core/guides/rosary';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
 import { useTheme } from '../../../libs/providers/ThemeProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 import {
   type Gradient,
   LITURGICAL_GRADIENTS,

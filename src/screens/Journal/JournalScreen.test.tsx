@@ -27,7 +27,7 @@ function listRowLabels() {
     .map(row => row.props.accessibilityLabel);
 }
 
-function renderUnreadable(key) {
+function renderWithUnreadableKey(key) {
   const storage = new FakeStorage(buildUserData(data));
   storage.unreadableKeys.add(key);
   return renderJournal({ storage });
@@ -41,14 +41,14 @@ describe('the list', () => {
   });
 
   it('shows a notice instead of the empty state when the journal is unreadable', async () => {
-    await renderUnreadable('journal');
+    await renderWithUnreadableKey('journal');
 
     expect(screen.getByText('Couldn’t open your data')).toBeOnTheScreen();
     expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
   });
 
   it('hides the line field while drafts are unreadable', async () => {
-    await renderUnreadable('drafts');
+    await renderWithUnreadableKey('drafts');
 
     expect(screen.queryByLabelText('Line for today')).toBeNull();
   });

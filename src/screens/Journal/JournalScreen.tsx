@@ -19,11 +19,11 @@ export function JournalScreen(): ReactNode {
   const { t } = useTranslation(['journal', 'common']);
   const navigation = useNavigation();
   const entries = useAppSelector(selectSortedEntries);
-  const { damagedKeys } = useAppSelector(selectStorageStatus);
+  const { corruptKeys } = useAppSelector(selectStorageStatus);
   const isJournalLoaded = useAppSelector(state =>
     selectAreCollectionsLoaded(state, ['journal']),
   );
-  const isJournalComplete = isJournalLoaded && !damagedKeys.includes('journal');
+  const isJournalComplete = isJournalLoaded && !corruptKeys.includes('journal');
 
   function handleSearchPress(): void {
     Keyboard.dismiss();

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { emitAppState } from '../../../test/appState';
 import { buildLineDraft, buildLineEntry } from '../../../test/journalBuilders';
 import {
-  killAndRelaunch,
+  killAndRelaunchApp,
   renderJournal,
   setFieldText,
 } from '../../../test/journalSteps';
@@ -115,7 +115,7 @@ describe('drafts', () => {
     const { storage } = await typeLine('Half a thought');
     await advanceTime(500);
 
-    await killAndRelaunch(storage);
+    await killAndRelaunchApp(storage);
 
     expect(screen.getByLabelText(LABEL)).toHaveDisplayValue('Half a thought');
   });

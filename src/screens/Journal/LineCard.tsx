@@ -9,11 +9,11 @@ import { Icon } from '../../../libs/components/Icon';
 import { SubmitButton } from '../../../libs/components/SubmitButton';
 import { TextField } from '../../../libs/components/TextField';
 import { getLineDraftId } from '../../../libs/core/journal/drafts';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
 import {
   createStylesHook,
   useTheme,
 } from '../../../libs/providers/ThemeProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 import { DiscardDraftButton } from '../shared/drafts/DiscardDraftButton';
 import { useDraft } from '../shared/drafts/useDraft';
 
@@ -81,7 +81,7 @@ export function LineCard({ date }: { date: LocalDate }): ReactNode {
           />
         )}
       </View>
-      <FieldMessage {...form.message} />
+      <FieldMessage {...form.fieldMessageProps} />
     </Card>
   );
 }

@@ -21,11 +21,11 @@ export function DeleteEntryButton({
   const { t } = useTranslation('journal');
   const save = useSave();
   const { showToast } = useToast();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function handlePress(): void {
     Keyboard.dismiss();
-    setIsConfirming(true);
+    setIsDialogOpen(true);
   }
 
   async function handleConfirm(): Promise<void> {
@@ -42,7 +42,7 @@ export function DeleteEntryButton({
         label={t('delete.action')}
         onPress={handlePress}
       />
-      {isConfirming && (
+      {isDialogOpen && (
         <ConfirmDialog
           title={t('delete.title')}
           message={t('delete.message', {
@@ -51,7 +51,7 @@ export function DeleteEntryButton({
           confirmLabel={t('delete.confirm')}
           isDestructive
           onConfirm={handleConfirm}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
     </>

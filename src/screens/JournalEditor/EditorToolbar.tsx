@@ -30,7 +30,7 @@ export function EditorToolbar({
 
   return (
     <>
-      <FieldMessage {...form.message} isScaleLimited />
+      <FieldMessage {...form.fieldMessageProps} isScaleLimited />
       <View style={styles.row}>
         <HideKeyboardButton />
         <AppText

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { emitAppState } from '../../../test/appState';
 import { buildLineEntry, buildLongEntry } from '../../../test/journalBuilders';
 import {
-  killAndRelaunch,
+  killAndRelaunchApp,
   renderJournal,
   setFieldText,
 } from '../../../test/journalSteps';
@@ -36,7 +36,7 @@ describe('a new entry', () => {
     await user.press(getButton('Done'));
     await emitAppState('background');
 
-    await killAndRelaunch(storage);
+    await killAndRelaunchApp(storage);
     await user.press(getButton(/^Draft/));
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('A walk');

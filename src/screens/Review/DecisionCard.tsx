@@ -9,7 +9,7 @@ import { CommitmentFields } from '../../../libs/components/CommitmentFields';
 import { PeriodCellRow } from '../../../libs/components/PeriodCellRow';
 import { SegmentedControl } from '../../../libs/components/SegmentedControl';
 import type { Evidence } from '../../../libs/core/rule/evidence';
-import { getEvidenceLine } from '../../../libs/localization/evidenceLabels';
+import { getEvidenceLabel } from '../../../libs/localization/evidenceLabels';
 import { listReplacementConflicts, type ReviewValues } from './reviewValues';
 
 interface DecisionCardProps {
@@ -37,7 +37,7 @@ export function DecisionCard({
           {text}
         </AppText>
         <AppText variant="caption" color="mutedText">
-          {getEvidenceLine(evidence)}
+          {getEvidenceLabel(evidence)}
         </AppText>
       </View>
       <PeriodCellRow evidence={evidence} />

@@ -3,7 +3,7 @@ import { emitAppState } from '../../../test/appState';
 import { buildCheckIns, buildRule } from '../../../test/builders';
 import { getButton, getCheckbox, getRadio } from '../../../test/queries';
 import { advanceTime, renderApp } from '../../../test/renderApp';
-import { pressButtons, selectChoice } from '../../../test/ruleSteps';
+import { pressButtons, pressReviewChoice } from '../../../test/ruleSteps';
 
 const DUPLICATE_MESSAGE = 'That is already in your rule.';
 
@@ -15,7 +15,7 @@ async function openReview(data = {}, date = '2025-07-13') {
 
 async function enterReplacement(text: string) {
   const app = await openReview();
-  await selectChoice(app.user, 'Morning offering', 'Replace');
+  await pressReviewChoice(app.user, 'Morning offering', 'Replace');
   await app.user.paste(screen.getByLabelText('Replace with'), text);
   return app;
 }
@@ -62,7 +62,7 @@ describe('the limit', () => {
   it('blocks Save below 3 commitments', async () => {
     const { user } = await openReview();
 
-    await selectChoice(user, 'Morning offering', 'Drop');
+    await pressReviewChoice(user, 'Morning offering', 'Drop');
 
     expect(
       screen.getByText(/3 to 5 commitments\. Yours would have 2/),
@@ -109,7 +109,7 @@ describe('replacements and additions', () => {
     const { user } = await enterReplacement('ab');
     await pressButtons(user, 'Save review');
 
-    await selectChoice(user, 'Morning offering', 'Keep');
+    await pressReviewChoice(user, 'Morning offering', 'Keep');
     await pressButtons(user, 'Save review');
 
     expect(screen.getByText(/^Review saved/)).toBeOnTheScreen();
@@ -118,8 +118,8 @@ describe('replacements and additions', () => {
   it('restores the typed text on returning to Replace', async () => {
     const { user } = await enterReplacement('Angelus');
 
-    await selectChoice(user, 'Morning offering', 'Keep');
-    await selectChoice(user, 'Morning offering', 'Replace');
+    await pressReviewChoice(user, 'Morning offering', 'Keep');
+    await pressReviewChoice(user, 'Morning offering', 'Replace');
 
     expect(screen.getByLabelText('Replace with')).toHaveDisplayValue('Angelus');
   });
@@ -225,7 +225,7 @@ describe('leaving', () => {
 
   it('asks before discarding a decision', async () => {
     const { user } = await openReview();
-    await selectChoice(user, 'Morning offering', 'Drop');
+    await pressReviewChoice(user, 'Morning offering', 'Drop');
 
     await pressButtons(user, 'Back');
 

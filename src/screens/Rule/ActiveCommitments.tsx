@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectEvidence } from '../../../libs/redux/rule';
 import { AddCommitmentButton } from './AddCommitmentButton';

@@ -4,7 +4,7 @@ import { Card } from '../../../libs/components/Card';
 import { ListRow } from '../../../libs/components/ListRow';
 import { PeriodCellRow } from '../../../libs/components/PeriodCellRow';
 import type { Evidence } from '../../../libs/core/rule/evidence';
-import { getEvidenceLine } from '../../../libs/localization/evidenceLabels';
+import { getEvidenceLabel } from '../../../libs/localization/evidenceLabels';
 import { prefixFrequency } from '../../../libs/localization/periodLabels';
 import { useSave } from '../../../libs/providers/useSave';
 import { saveCheckInToggle } from '../../../libs/redux/rule';
@@ -25,7 +25,7 @@ export function CommitmentCard({
     <Card isPadded={false}>
       <ListRow
         title={text}
-        subtitle={prefixFrequency(frequency, getEvidenceLine(evidence))}
+        subtitle={prefixFrequency(frequency, getEvidenceLabel(evidence))}
         onPress={onPress}
         style={styles.summary}
       />

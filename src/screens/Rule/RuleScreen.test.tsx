@@ -161,7 +161,7 @@ describe('a rule of five', () => {
   });
 });
 
-it('leads to the rule builder when the commitments are damaged', async () => {
+it('leads to the rule builder when the commitments are corrupt', async () => {
   await renderRule({ commitments: '[{"id":"' });
 
   expect(screen.getByText('Some saved data was damaged')).toBeOnTheScreen();

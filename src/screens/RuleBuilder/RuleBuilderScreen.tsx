@@ -15,7 +15,7 @@ import { RuleCountStatus } from '../shared/RulePicker/RuleCountStatus';
 import { RulePicker } from '../shared/RulePicker/RulePicker';
 import { UnsavedRuleGuard } from '../shared/UnsavedRuleGuard';
 
-/** Completes a rule that damaged data left with fewer than three commitments. */
+/** Completes a rule that corrupt data left with fewer than three commitments. */
 export function RuleBuilderScreen({
   navigation,
 }: RootScreenProps<'RuleBuilder'>): ReactNode {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { CheckRow } from '../../../libs/components/CheckRow';
 import { ListCard } from '../../../libs/components/ListCard';
 import { Section } from '../../../libs/components/Section';
-import { getEvidenceLine } from '../../../libs/localization/evidenceLabels';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
+import { getEvidenceLabel } from '../../../libs/localization/evidenceLabels';
+import { useToday } from '../../../libs/providers/TodayProvider';
 import { useSave } from '../../../libs/providers/useSave';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { saveCheckInToggle, selectEvidence } from '../../../libs/redux/rule';
@@ -36,7 +36,7 @@ export function RuleChecklist(): ReactNode {
             <CheckRow
               key={id}
               title={text}
-              subtitle={getEvidenceLine(evidence)}
+              subtitle={getEvidenceLabel(evidence)}
               toggleLabel={
                 frequency === 'daily'
                   ? undefined

@@ -5,7 +5,7 @@ import {
   formatCommitmentDates,
   prefixFrequency,
 } from '../../../libs/localization/periodLabels';
-import { useToday } from '../../../libs/providers/CurrentDateProvider';
+import { useToday } from '../../../libs/providers/TodayProvider';
 
 interface CommitmentLinkRowProps {
   commitment: Commitment;

@@ -5,7 +5,7 @@ import { Notice } from '../../../libs/components/Notice';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectIsRuleIncomplete } from '../../../libs/redux/rule';
 
-/** Leads to the rule builder when damaged data left fewer than three commitments. Otherwise renders nothing. */
+/** Leads to the rule builder when corrupt data left fewer than three commitments. Otherwise renders nothing. */
 export function IncompleteRuleNotice(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -114,8 +114,8 @@ describe('when the profile is unreadable', () => {
   });
 });
 
-describe('when data is damaged', () => {
-  it('names each damaged collection', async () => {
+describe('when data is corrupt', () => {
+  it('names each corrupt collection', async () => {
     await renderApp({ data: { checkins: '[', reviews: '[', journal: '[' } });
 
     expect(

@@ -5,17 +5,17 @@ import { Notice } from '../../../libs/components/Notice';
 import { useSave } from '../../../libs/providers/useSave';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import {
-  acknowledgeDamage,
+  acknowledgeCorruption,
   selectStorageStatus,
 } from '../../../libs/redux/storage';
 import { useRetryLoad } from './useRetryLoad';
 
-/** Tells the user about data that is unreadable, damaged or from a newer version. Otherwise renders nothing. */
+/** Tells the user about data that is unreadable, corrupt or from a newer version. Otherwise renders nothing. */
 export function StorageNotices(): ReactNode {
   const { t } = useTranslation();
   const save = useSave();
   const retryLoad = useRetryLoad();
-  const { unreadableKeys, damagedKeys, hasNewerSchemaVersion } =
+  const { unreadableKeys, corruptKeys, hasNewerSchemaVersion } =
     useAppSelector(selectStorageStatus);
 
   function formatCollections(keys: CollectionKey[]): string {
@@ -49,16 +49,16 @@ export function StorageNotices(): ReactNode {
           action={{ label: t('tryAgain'), onPress: retryLoad }}
         />
       )}
-      {damagedKeys.length > 0 && (
+      {corruptKeys.length > 0 && (
         <Notice
           icon="file-alert-outline"
-          title={t('storageNotice.damagedTitle')}
-          message={t('storageNotice.damagedMessage', {
-            collections: formatCollections(damagedKeys),
+          title={t('storageNotice.corruptTitle')}
+          message={t('storageNotice.corruptMessage', {
+            collections: formatCollections(corruptKeys),
           })}
           action={{
             label: t('storageNotice.acknowledge'),
-            onPress: () => save(acknowledgeDamage()),
+            onPress: () => save(acknowledgeCorruption()),
           }}
         />
       )}

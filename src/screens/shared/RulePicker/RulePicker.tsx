@@ -35,7 +35,7 @@ export function RulePicker({
   const options = [...customOptions, ...suggestions];
   const isFull = rule.length >= MAX_ACTIVE_COMMITMENT_COUNT;
 
-  function showLimit(): void {
+  function showLimitToast(): void {
     showToast({ message: t('ruleBuilder.limitReached') });
   }
 
@@ -44,7 +44,7 @@ export function RulePicker({
     if (selection) {
       onChange(rule.filter(input => input !== selection));
     } else if (isFull) {
-      showLimit();
+      showLimitToast();
     } else {
       onChange([...rule, { text, frequency }]);
     }
@@ -67,7 +67,7 @@ export function RulePicker({
         rule={rule}
         isRuleFull={isFull}
         onAdd={handleCustomAdd}
-        onLimitReached={showLimit}
+        onLimitReached={showLimitToast}
       />
       <ListCard>
         {options.map(option => {

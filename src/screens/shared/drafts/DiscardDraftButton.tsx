@@ -20,17 +20,17 @@ export function DiscardDraftButton({
 }: DiscardDraftButtonProps): ReactNode {
   const { t } = useTranslation('journal');
   const save = useSave();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const draftType = form.hasEntry ? 'edit' : 'new';
 
   function handlePress(): void {
     Keyboard.dismiss();
-    setIsConfirming(true);
+    setIsDialogOpen(true);
   }
 
   async function handleConfirm(): Promise<void> {
     if (await save(discardDraft(form.draft.id))) {
-      setIsConfirming(false);
+      setIsDialogOpen(false);
       onDiscarded?.();
     }
   }
@@ -45,14 +45,14 @@ export function DiscardDraftButton({
         onPress={handlePress}
         style={style}
       />
-      {isConfirming && (
+      {isDialogOpen && (
         <ConfirmDialog
           title={t(`discard.${draftType}.title`)}
           message={t(`discard.${draftType}.message`)}
           confirmLabel={t(`discard.${draftType}.confirm`)}
           isDestructive
           onConfirm={handleConfirm}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
     </>

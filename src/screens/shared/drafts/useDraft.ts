@@ -30,7 +30,7 @@ export interface DraftForm {
   hasEntry: boolean;
   isDirty: boolean;
   canSave: boolean;
-  message: FieldMessageProps;
+  fieldMessageProps: FieldMessageProps;
   editText(changes: Partial<EntryText>): void;
   /** Resolves to whether the entry was saved. */
   saveDraft(): Promise<boolean>;
@@ -85,7 +85,7 @@ export function useDraft(target: DraftTarget, prefill?: EntryText): DraftForm {
     hasEntry: entry !== undefined,
     isDirty,
     canSave,
-    message: { error: getError(), counter },
+    fieldMessageProps: { error: getError(), counter },
     editText,
     saveDraft: async () => canSave && save(saveEntry(draft)),
   };

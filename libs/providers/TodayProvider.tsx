@@ -12,15 +12,13 @@ import { useRequiredContext } from './useRequiredContext';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 
-const CurrentDateContext = createContext<LocalDate | null>(null);
+const TodayContext = createContext<LocalDate | null>(null);
 
 /**
  * Reads the clock on resume and at the start of every minute. Midnight starts a minute in every time zone,
  * and neither platform reports a change of zone to JavaScript.
  */
-export function CurrentDateProvider({
-  children,
-}: PropsWithChildren): ReactNode {
+export function TodayProvider({ children }: PropsWithChildren): ReactNode {
   const { clock } = useServices();
   const [today, setToday] = useState(() => clock.getLocalDate());
 
@@ -41,9 +39,9 @@ export function CurrentDateProvider({
     };
   }, [clock]);
 
-  return <CurrentDateContext value={today}>{children}</CurrentDateContext>;
+  return <TodayContext value={today}>{children}</TodayContext>;
 }
 
 export function useToday(): LocalDate {
-  return useRequiredContext(CurrentDateContext, 'CurrentDateProvider');
+  return useRequiredContext(TodayContext, 'TodayProvider');
 }

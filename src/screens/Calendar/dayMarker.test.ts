@@ -1,6 +1,6 @@
 import { parseLocalDate } from '../../../libs/core/date/localDate';
 import { getLiturgicalDay } from '../../../libs/core/liturgy/liturgicalDay';
-import { getObservance } from './observance';
+import { getDayMarker } from './dayMarker';
 
 it.each([
   ['Christmas', '2025-12-25', 'holyDay'],
@@ -11,6 +11,6 @@ it.each([
   ['a Sunday in Ordinary Time', '2025-07-13', null],
 ])('classifies %s (%s) in the United States as %s', (_name, date, expected) => {
   expect(
-    getObservance(getLiturgicalDay(parseLocalDate(date), 'united-states')),
+    getDayMarker(getLiturgicalDay(parseLocalDate(date), 'united-states')),
   ).toBe(expected);
 });

@@ -6,17 +6,17 @@ import {
 } from '../../../libs/core/liturgy/dayPredicates';
 
 /** The kinds of day that the month grid marks with an icon. */
-export const OBSERVANCES = ['solemnity', 'holyDay', 'fastDay'] as const;
-type Observance = (typeof OBSERVANCES)[number];
+export const DAY_MARKERS = ['solemnity', 'holyDay', 'fastDay'] as const;
+type DayMarker = (typeof DAY_MARKERS)[number];
 
-export const OBSERVANCE_ICONS: Record<Observance, IconName> = {
+export const DAY_MARKER_ICONS: Record<DayMarker, IconName> = {
   solemnity: 'star',
   holyDay: 'church',
   fastDay: 'fish',
 };
 
 /** Every Sunday carries the Mass obligation, so only a weekday is marked as a holy day. */
-export function getObservance(day: LiturgicalDay): Observance | null {
+export function getDayMarker(day: LiturgicalDay): DayMarker | null {
   if (day.isHolyDayOfObligation && !isSunday(day)) {
     return 'holyDay';
   }
