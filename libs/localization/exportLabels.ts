@@ -1,7 +1,8 @@
-import type { LocalDate, PeriodKey } from '../common/dateTypes';
+import type { LocalDate } from '../common/dateTypes';
 import type { Commitment, EntryKind, Frequency } from '../common/models';
-import { addDays, DAYS_PER_WEEK, getDateParts } from '../core/date/localDate';
+import { getDateParts, getWeekEndDate } from '../core/date/localDate';
 import { getPeriodKey } from '../core/date/period';
+import { groupBy } from '../core/export/groupBy';
 import type { CommitmentRecord } from '../core/export/ruleHistory';
 import { formatDate } from './formatDate';
 import { i18n } from './i18n';
@@ -15,19 +16,13 @@ export function getFallbackEntryTitles(): Record<EntryKind, string> {
 function formatWeek(startDate: LocalDate): string {
   return i18n.t('dateRange', {
     start: formatDate(startDate, 'shortMonthDay'),
-    end: formatDate(addDays(startDate, DAYS_PER_WEEK - 1), 'shortMonthDayYear'),
+    end: formatDate(getWeekEndDate(startDate), 'shortMonthDayYear'),
   });
 }
 
 /** Returns one line per month, such as "March 2025: 5, 6, 8". */
 function formatDaysByMonth(dates: LocalDate[]): string[] {
-  const datesByMonth = new Map<PeriodKey, LocalDate[]>();
-  for (const date of dates) {
-    const monthKey = getPeriodKey('monthly', date);
-    const monthDates = datesByMonth.get(monthKey) ?? [];
-    monthDates.push(date);
-    datesByMonth.set(monthKey, monthDates);
-  }
+  const datesByMonth = groupBy(dates, date => getPeriodKey('monthly', date));
   return [...datesByMonth.values()].map(monthDates => {
     const days = monthDates.map(date => getDateParts(date).day);
     return `${formatDate(monthDates[0], 'monthYear')}: ${days.join(', ')}`;
@@ -66,7 +61,7 @@ function formatRecord({
 }: CommitmentRecord): string {
   const decisionLines = decisions.map(
     ({ date, choice }) =>
-      `${formatDate(date, 'monthDayYear')}: ${t(`choice.${choice}`)}`,
+      `${formatDate(date, 'monthDayYear')}: ${i18n.t(`review:choice.${choice}`)}`,
   );
   return [
     commitment.text,

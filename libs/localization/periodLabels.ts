@@ -1,6 +1,6 @@
 import type { LocalDate } from '../common/dateTypes';
 import type { Commitment, Frequency } from '../common/models';
-import { addDays, DAYS_PER_WEEK, getDateParts } from '../core/date/localDate';
+import { getDateParts, getWeekEndDate } from '../core/date/localDate';
 import { getPeriodKey, type Period } from '../core/date/period';
 import { formatDate } from './formatDate';
 import { i18n } from './i18n';
@@ -23,7 +23,7 @@ export function formatPeriod(
     case 'weekly':
       return i18n.t('dateRange', {
         start: formatDate(startDate, 'shortMonthDay'),
-        end: formatDate(addDays(startDate, DAYS_PER_WEEK - 1), 'shortMonthDay'),
+        end: formatDate(getWeekEndDate(startDate), 'shortMonthDay'),
       });
     case 'monthly':
       return formatDate(startDate, 'monthYear');

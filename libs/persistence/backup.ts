@@ -8,7 +8,11 @@ import type { Clock } from '../common/services';
 import { escapeLoneSurrogates } from '../core/export/surrogates';
 import { removeDuplicates } from './backupUniqueness';
 import { CHUNK_KEY_SEPARATOR } from './chunkedStorage';
-import { CORRUPT_DATA_KEY_PREFIX, type CorruptData } from './repository';
+import {
+  CORRUPT_DATA_KEY_PREFIX,
+  type CorruptData,
+  getCorruptDataKey,
+} from './repository';
 import {
   COLLECTION_KEYS,
   hasNewerSchemaVersion,
@@ -78,7 +82,7 @@ export function serializeBackup(
 ): string {
   const { uniqueData, duplicatedKeys } = removeDuplicates(data);
   const copies = duplicatedKeys.map(key => [
-    `${CORRUPT_DATA_KEY_PREFIX}${key}:${clock.getTimestamp()}:duplicates`,
+    `${getCorruptDataKey(key, clock.getTimestamp())}:duplicates`,
     JSON.stringify(data[key]),
   ]);
   const contents = escapeLoneSurrogates(

@@ -1,4 +1,5 @@
 import { ChangeRejectedError } from '../common/changeRejectedError';
+import type { Timestamp } from '../common/dateTypes';
 import type { CollectionKey, UserData } from '../common/models';
 import type { Clock, Storage } from '../common/services';
 import { readCollection } from './readCollection';
@@ -35,6 +36,13 @@ export interface Repository {
   deleteAllData(): Promise<void>;
 }
 
+export function getCorruptDataKey(
+  key: CollectionKey,
+  timestamp: Timestamp,
+): string {
+  return `${CORRUPT_DATA_KEY_PREFIX}${key}:${timestamp}`;
+}
+
 export function createRepository(storage: Storage, clock: Clock): Repository {
   let unreadableKeys = COLLECTION_KEYS;
   let hasNewerSchemaVersion = false;
@@ -44,7 +52,7 @@ export function createRepository(storage: Storage, clock: Clock): Repository {
     const entries = corruptValues
       .filter(({ key }) => keys.includes(key))
       .map(({ key, rawValue }) => [
-        `${CORRUPT_DATA_KEY_PREFIX}${key}:${clock.getTimestamp()}`,
+        getCorruptDataKey(key, clock.getTimestamp()),
         rawValue,
       ]);
     return Object.fromEntries(entries);

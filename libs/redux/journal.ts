@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Draft, JournalEntry } from '../common/models';
 import {
-  getDraftId,
   getEntryText,
   hasSameText,
   removeDraft,
   upsertDraft,
 } from '../core/journal/drafts';
 import {
+  findEntry,
   removeEntry,
   sortEntriesNewestFirst,
   upsertEntry,
@@ -29,10 +29,9 @@ export const selectSortedEntries = createSelector(
   sortEntriesNewestFirst,
 );
 
-/** Returns the saved entry that the draft with `draftId` edits. */
 export const selectEntry = createSelector(
   [selectJournal, (_state: RootState, draftId: string) => draftId],
-  (journal, draftId) => journal.find(entry => getDraftId(entry) === draftId),
+  findEntry,
 );
 
 /** Returns the latest text of every draft, stored or pending, that differs from its entry. */

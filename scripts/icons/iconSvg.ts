@@ -1,3 +1,4 @@
+import { GOLD, LITURGICAL_GRADIENTS } from '../../libs/styles/colors';
 import {
   ROSE_WINDOW_CENTER_PATH,
   ROSE_WINDOW_RIM_PATH,
@@ -11,10 +12,6 @@ export interface IconLayout {
   /** The rose window's diameter as a fraction of the image width. 0 omits it. */
   markScale: number;
 }
-
-const STROKE_COLOR = '#EBD596';
-const GRADIENT_START_COLOR = '#25704F';
-const GRADIENT_END_COLOR = '#123F2E';
 
 /** In view box units. Wider than in the app, so that the lines stay visible at launcher size. */
 const STROKE_WIDTH = 2.6;
@@ -35,7 +32,7 @@ function createMarkSvg(markScale: number): string {
   );
   return `
     <svg x="${offset}" y="${offset}" width="${size}" height="${size}" viewBox="${ROSE_WINDOW_VIEW_BOX}"
-      fill="none" stroke="${STROKE_COLOR}" stroke-width="${STROKE_WIDTH}" stroke-linecap="round" stroke-linejoin="round">
+      fill="none" stroke="${GOLD}" stroke-width="${STROKE_WIDTH}" stroke-linecap="round" stroke-linejoin="round">
       <path d="${ROSE_WINDOW_RIM_PATH}"/>
       <path d="${ROSE_WINDOW_CENTER_PATH}" stroke-width="${CENTER_STROKE_WIDTH}"/>
       ${sectors.join('')}
@@ -50,8 +47,8 @@ export function createIconSvg({
   return `
     <svg viewBox="0 0 100 100" style="position: fixed; inset: 0">
       <linearGradient id="gradient" x2="1" y2="1">
-        <stop offset="0" stop-color="${GRADIENT_START_COLOR}"/>
-        <stop offset="1" stop-color="${GRADIENT_END_COLOR}"/>
+        <stop offset="0" stop-color="${LITURGICAL_GRADIENTS.green.start}"/>
+        <stop offset="1" stop-color="${LITURGICAL_GRADIENTS.green.end}"/>
       </linearGradient>
       ${BACKGROUND_ELEMENTS[backgroundShape]}
       ${createMarkSvg(markScale)}

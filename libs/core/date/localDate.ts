@@ -100,6 +100,11 @@ export function getSundayOnOrBefore(date: LocalDate): LocalDate {
   return addDays(date, -getWeekday(date));
 }
 
+/** Returns the last of the 7 days that begin at `startDate`, which can be any weekday. */
+export function getWeekEndDate(startDate: LocalDate): LocalDate {
+  return addDays(startDate, DAYS_PER_WEEK - 1);
+}
+
 /** Converts `date` for date-fns, which reads the process time zone. Noon avoids daylight saving gaps. */
 export function toNoonDate(date: LocalDate): Date {
   const { year, month, day } = getDateParts(date);

@@ -2,12 +2,11 @@ import { parseISO } from 'date-fns/parseISO';
 import type { LocalDate, PeriodKey } from '../../common/dateTypes';
 import type { Commitment, ReviewChoice, UserData } from '../../common/models';
 import {
-  addDays,
   createLocalDate,
-  DAYS_PER_WEEK,
+  getWeekEndDate,
   isLocalDate,
 } from '../date/localDate';
-import { listActiveCommitments } from '../rule/commitments';
+import { findSuccessor, listActiveCommitments } from '../rule/commitments';
 import { getKeptPeriodKeys } from '../rule/evidence';
 import { groupBy } from './groupBy';
 
@@ -51,7 +50,7 @@ function listDecisions(reviews: RuleData['reviews']): DatedDecision[] {
     if (!weekStartDate) {
       return [];
     }
-    const date = addDays(weekStartDate, DAYS_PER_WEEK - 1);
+    const date = getWeekEndDate(weekStartDate);
     return decisions.map(decision => ({ ...decision, date }));
   });
 }
@@ -75,7 +74,7 @@ export function listCommitmentRecords({
     ...commitments.filter(({ status }) => status === 'archived'),
   ].map(commitment => ({
     commitment,
-    successor: commitments.find(({ id }) => id === commitment.replacedById),
+    successor: findSuccessor(commitments, commitment),
     keptDates: [
       ...getKeptPeriodKeys(
         checkInsByCommitment.get(commitment.id) ?? [],

@@ -1,5 +1,6 @@
 import { parseLocalDate } from '../date/localDate';
-import { getMysterySet, orderSectionsForDate, ROSARY_GUIDE_ID } from './rosary';
+import { ROSARY_GUIDE_ID } from './guideIds';
+import { getMysterySet, orderSectionsForDate } from './rosary';
 import { findGuide } from './visibleGuides';
 
 describe('getMysterySet', () => {

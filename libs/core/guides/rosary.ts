@@ -2,8 +2,6 @@ import type { LocalDate } from '../../common/dateTypes';
 import type { GuideSection, MysterySet } from '../../common/guides';
 import { getWeekday } from '../date/localDate';
 
-export const ROSARY_GUIDE_ID = 'rosary';
-
 /** Rosarium Virginis Mariae 38. Index 0 is Sunday. */
 const MYSTERY_SET_BY_WEEKDAY: readonly MysterySet[] = [
   'glorious',

@@ -2,15 +2,18 @@ import type { Guide, StageRestriction } from '../../common/guides';
 import type { LifeStage } from '../../common/models';
 import { GUIDES } from '../../content/guides';
 
+export function hasChildren(lifeStage: LifeStage): boolean {
+  return lifeStage === 'father';
+}
+
 function filterByLifeStage<Content extends StageRestriction>(
   contents: readonly Content[],
   lifeStage: LifeStage,
 ): Content[] {
-  const hasChildren = lifeStage === 'father';
   return contents.filter(
     ({ stages, requiresChildren }) =>
       (!stages || stages.includes(lifeStage)) &&
-      (!requiresChildren || hasChildren),
+      (!requiresChildren || hasChildren(lifeStage)),
   );
 }
 

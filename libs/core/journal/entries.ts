@@ -43,6 +43,14 @@ export function validateDraft(draft: Draft): RejectionReason | undefined {
   return titleLength + bodyLength === 0 ? 'entryEmpty' : undefined;
 }
 
+/** Returns the saved entry that the draft with `draftId` edits. */
+export function findEntry(
+  journal: JournalEntry[],
+  draftId: string,
+): JournalEntry | undefined {
+  return journal.find(entry => getDraftId(entry) === draftId);
+}
+
 export function removeEntry(
   journal: JournalEntry[],
   draftId: string,
@@ -71,7 +79,7 @@ export function upsertEntry(
     body: body.trim(),
     updatedAt: timestamp,
   };
-  const savedEntry = journal.find(entry => getDraftId(entry) === id);
+  const savedEntry = findEntry(journal, id);
   if (savedEntry) {
     return journal.map(entry =>
       entry === savedEntry ? { ...entry, ...changes } : entry,

@@ -26,6 +26,13 @@ export function getActiveCommitment(
   return commitment;
 }
 
+export function findSuccessor(
+  commitments: Commitment[],
+  { replacedById }: Commitment,
+): Commitment | undefined {
+  return commitments.find(({ id }) => id === replacedById);
+}
+
 export function createCommitment(
   input: CommitmentInput,
   context: ChangeContext,

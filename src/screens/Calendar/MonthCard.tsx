@@ -7,10 +7,9 @@ import { AppText } from '../../../libs/components/AppText';
 import { Card } from '../../../libs/components/Card';
 import { Icon } from '../../../libs/components/Icon';
 import {
-  addDays,
   getSundayOnOrBefore,
+  getWeekEndDate,
   listDates,
-  Weekday,
 } from '../../../libs/core/date/localDate';
 import { listMonthWeeks } from '../../../libs/core/date/monthGrid';
 import { getLiturgicalDay } from '../../../libs/core/liturgy/liturgicalDay';
@@ -33,7 +32,7 @@ function WeekdayRow(): ReactNode {
   const sunday = getSundayOnOrBefore(useToday());
   return (
     <View aria-hidden style={[styles.row, styles.weekdays]}>
-      {listDates(sunday, addDays(sunday, Weekday.Saturday)).map(date => (
+      {listDates(sunday, getWeekEndDate(sunday)).map(date => (
         <AppText
           key={date}
           variant="tag"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Commitment } from '../../../libs/common/models';
 import { ListCard } from '../../../libs/components/ListCard';
 import { Section } from '../../../libs/components/Section';
+import { findSuccessor } from '../../../libs/core/rule/commitments';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectCommitments } from '../../../libs/redux/rule';
 import { CommitmentLinkRow } from '../shared/CommitmentLinkRow';
@@ -19,9 +20,7 @@ export function ReplacementLinks({
 }: ReplacementLinksProps): ReactNode {
   const { t } = useTranslation('rule');
   const commitments = useAppSelector(selectCommitments);
-  const successor = commitments.find(
-    ({ id }) => id === commitment.replacedById,
-  );
+  const successor = findSuccessor(commitments, commitment);
   const predecessor = commitments.find(
     ({ replacedById }) => replacedById === commitment.id,
   );

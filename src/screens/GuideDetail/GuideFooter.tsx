@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Guide } from '../../../libs/common/guides';
-import { AppText } from '../../../libs/components/AppText';
+import { HintText } from '../../../libs/components/HintText';
 import { ListCard } from '../../../libs/components/ListCard';
 import { ListRow } from '../../../libs/components/ListRow';
 import { Section } from '../../../libs/components/Section';
+import { TEMPER_GUIDE_ID } from '../../../libs/core/guides/guideIds';
 
 type DisclaimerKind = 'formation' | 'safety' | 'budget' | 'temper';
 
 const DISCLAIMER_KIND_BY_GUIDE_ID: Partial<Record<string, DisclaimerKind>> = {
   'household-budget': 'budget',
-  'after-losing-your-temper': 'temper',
+  [TEMPER_GUIDE_ID]: 'temper',
 };
 
 function getDisclaimerKind({ id, isSafety }: Guide): DisclaimerKind {
@@ -35,16 +36,11 @@ export function GuideFooter({ guide }: { guide: Guide }): ReactNode {
           ))}
         </ListCard>
       </Section>
-      <View style={styles.disclaimer}>
-        <AppText variant="caption" color="mutedText">
-          {t(`disclaimer.${getDisclaimerKind(guide)}`)}
-        </AppText>
-      </View>
+      <HintText>{t(`disclaimer.${getDisclaimerKind(guide)}`)}</HintText>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   source: { paddingVertical: 12 },
-  disclaimer: { paddingHorizontal: 6 },
 });

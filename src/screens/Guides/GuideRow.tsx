@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Guide } from '../../../libs/common/guides';
 import { IconBadge } from '../../../libs/components/IconBadge';
 import { ListRow } from '../../../libs/components/ListRow';
-import {
-  getMysterySet,
-  ROSARY_GUIDE_ID,
-} from '../../../libs/core/guides/rosary';
+import { ROSARY_GUIDE_ID } from '../../../libs/core/guides/guideIds';
+import { getMysterySet } from '../../../libs/core/guides/rosary';
 import { useTheme } from '../../../libs/providers/ThemeProvider';
 import { useToday } from '../../../libs/providers/TodayProvider';
 import {

@@ -7,6 +7,7 @@ import { Button } from '../../../libs/components/Button';
 import { GradientFill } from '../../../libs/components/GradientFill';
 import { Screen } from '../../../libs/components/Screen';
 import { ScrollContent } from '../../../libs/components/ScrollContent';
+import { TEMPER_GUIDE_ID } from '../../../libs/core/guides/guideIds';
 import { useServices } from '../../../libs/providers/ServicesProvider';
 import {
   createStylesHook,
@@ -18,8 +19,6 @@ import { RESET_COLORS } from '../../../libs/styles/colors';
 import { BreathingGuide } from './BreathingGuide';
 import { ResetSteps } from './ResetSteps';
 import { BREATH_COUNT, useBreathing } from './useBreathing';
-
-const TEMPER_GUIDE_ID = 'after-losing-your-temper';
 
 /** Its links replace this route, so that Back returns to the screen that Reset covered. */
 export function ResetScreen({

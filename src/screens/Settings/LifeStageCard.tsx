@@ -5,6 +5,7 @@ import { LIFE_STAGES } from '../../../libs/common/models';
 import { AppText } from '../../../libs/components/AppText';
 import { Card } from '../../../libs/components/Card';
 import { SegmentedControl } from '../../../libs/components/SegmentedControl';
+import { hasChildren } from '../../../libs/core/guides/visibleGuides';
 import { useSave } from '../../../libs/providers/useSave';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { saveLifeStage, selectLifeStage } from '../../../libs/redux/profile';
@@ -28,7 +29,7 @@ export function LifeStageCard(): ReactNode {
           {t('hasChildren')}
         </AppText>
         <AppText color="mutedText">
-          {t(lifeStage === 'father' ? 'yes' : 'no')}
+          {t(hasChildren(lifeStage) ? 'yes' : 'no')}
         </AppText>
       </View>
     </Card>

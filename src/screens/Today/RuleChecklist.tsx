@@ -4,6 +4,7 @@ import { CheckRow } from '../../../libs/components/CheckRow';
 import { ListCard } from '../../../libs/components/ListCard';
 import { Section } from '../../../libs/components/Section';
 import { getEvidenceLabel } from '../../../libs/localization/evidenceLabels';
+import { getEditablePeriodName } from '../../../libs/localization/periodLabels';
 import { useToday } from '../../../libs/providers/TodayProvider';
 import { useSave } from '../../../libs/providers/useSave';
 import { useAppSelector } from '../../../libs/redux/hooks';
@@ -11,7 +12,7 @@ import { saveCheckInToggle, selectEvidence } from '../../../libs/redux/rule';
 import { YesterdayDialog } from './YesterdayDialog';
 
 export function RuleChecklist(): ReactNode {
-  const { t } = useTranslation(['today', 'common']);
+  const { t } = useTranslation('today');
   const save = useSave();
   const today = useToday();
   const evidenceList = useAppSelector(state => selectEvidence(state, today));
@@ -40,7 +41,7 @@ export function RuleChecklist(): ReactNode {
               toggleLabel={
                 frequency === 'daily'
                   ? undefined
-                  : t(`common:currentPeriod.${frequency}`)
+                  : getEditablePeriodName(frequency, 0)
               }
               isChecked={currentPeriod.isKept}
               onPress={() => save(saveCheckInToggle(id, currentPeriod.key))}

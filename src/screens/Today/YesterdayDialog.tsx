@@ -4,7 +4,10 @@ import { BottomDialog } from '../../../libs/components/BottomDialog';
 import { CheckRow } from '../../../libs/components/CheckRow';
 import { RowList } from '../../../libs/components/RowList';
 import type { Evidence } from '../../../libs/core/rule/evidence';
-import { formatPeriod } from '../../../libs/localization/periodLabels';
+import {
+  formatPeriod,
+  getEditablePeriodName,
+} from '../../../libs/localization/periodLabels';
 import { useSave } from '../../../libs/providers/useSave';
 import { saveCheckInToggle } from '../../../libs/redux/rule';
 
@@ -41,7 +44,8 @@ export function YesterdayDialog({
             <CheckRow
               key={id}
               title={text}
-              subtitle={t(`yesterday.${frequency}`, {
+              subtitle={t('yesterday.period', {
+                name: getEditablePeriodName(frequency, 1),
                 date: formatPeriod(frequency, previousPeriod),
               })}
               isChecked={previousPeriod.isKept}
