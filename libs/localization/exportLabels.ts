@@ -1,86 +1,8 @@
-import type { LocalDate } from '../common/dateTypes';
-import type { Commitment, EntryKind, Frequency } from '../common/models';
-import { getDateParts, getWeekEndDate } from '../core/date/localDate';
-import { getPeriodKey } from '../core/date/period';
-import { groupBy } from '../core/export/groupBy';
-import type { CommitmentRecord } from '../core/export/ruleHistory';
-import { formatDate } from './formatDate';
+import type { EntryKind } from '../common/models';
 import { i18n } from './i18n';
 
 const t = i18n.getFixedT(null, 'settings', 'exportFile');
 
 export function getFallbackEntryTitles(): Record<EntryKind, string> {
   return { line: t('lineTitle'), long: t('untitled') };
-}
-
-function formatWeek(startDate: LocalDate): string {
-  return i18n.t('dateRange', {
-    start: formatDate(startDate, 'shortMonthDay'),
-    end: formatDate(getWeekEndDate(startDate), 'shortMonthDayYear'),
-  });
-}
-
-/** Returns one line per month, such as "March 2025: 5, 6, 8". */
-function formatDaysByMonth(dates: LocalDate[]): string[] {
-  const datesByMonth = groupBy(dates, date => getPeriodKey('monthly', date));
-  return [...datesByMonth.values()].map(monthDates => {
-    const days = monthDates.map(date => getDateParts(date).day);
-    return `${formatDate(monthDates[0], 'monthYear')}: ${days.join(', ')}`;
-  });
-}
-
-function formatKeptPeriods(frequency: Frequency, dates: LocalDate[]): string[] {
-  switch (frequency) {
-    case 'daily':
-      return formatDaysByMonth(dates);
-    case 'weekly':
-      return dates.map(formatWeek);
-    case 'monthly':
-      return dates.map(date => formatDate(date, 'monthYear'));
-  }
-}
-
-function formatSchedule({ frequency, startDate, endDate }: Commitment): string {
-  return t(endDate ? 'archivedSchedule' : 'activeSchedule', {
-    frequency: i18n.t(`frequency.${frequency}`),
-    start: formatDate(startDate, 'monthDayYear'),
-    end: endDate && formatDate(endDate, 'monthDayYear'),
-  });
-}
-
-/** Returns `heading` with `lines` indented under it, or nothing when `lines` is empty. */
-function formatSection(heading: string, lines: string[]): string[] {
-  return lines.length > 0 ? [heading, ...lines.map(line => `  ${line}`)] : [];
-}
-
-function formatRecord({
-  commitment,
-  successor,
-  keptDates,
-  decisions,
-}: CommitmentRecord): string {
-  const decisionLines = decisions.map(
-    ({ date, choice }) =>
-      `${formatDate(date, 'monthDayYear')}: ${i18n.t(`review:choice.${choice}`)}`,
-  );
-  return [
-    commitment.text,
-    formatSchedule(commitment),
-    ...formatSection(
-      t('kept'),
-      formatKeptPeriods(commitment.frequency, keptDates),
-    ),
-    ...formatSection(t('reviews'), decisionLines),
-    ...formatSection(t('replacedBy'), successor ? [successor.text] : []),
-  ].join('\n');
-}
-
-export function formatRuleHistoryExport(
-  records: CommitmentRecord[],
-  today: LocalDate,
-): string {
-  const title = t('ruleHistoryTitle', {
-    date: formatDate(today, 'monthDayYear'),
-  });
-  return `${[title, ...records.map(formatRecord)].join('\n\n')}\n`;
 }

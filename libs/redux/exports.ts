@@ -7,10 +7,8 @@ import {
   RULE_HISTORY_KEYS,
 } from '../core/export/ruleHistory';
 import { replaceLoneSurrogates } from '../core/export/surrogates';
-import {
-  formatRuleHistoryExport,
-  getFallbackEntryTitles,
-} from '../localization/exportLabels';
+import { getFallbackEntryTitles } from '../localization/exportLabels';
+import { formatRuleHistoryExport } from '../localization/ruleHistoryExport';
 import { selectAreCollectionsLoaded } from './storage';
 import type { AppThunk, RootState } from './store';
 

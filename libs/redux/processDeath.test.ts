@@ -12,7 +12,7 @@ import {
   MAX_CHUNK_LENGTH,
 } from '../persistence/chunkedStorage';
 import { restoreBackup } from './backup';
-import { pinDailyAction, saveActionToggle } from './day';
+import { pinDailyAction, saveActionToggle } from './dailyAction';
 import {
   deleteEntry,
   discardDraft,

@@ -1,5 +1,6 @@
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { getISOWeekYear } from 'date-fns/getISOWeekYear';
+import { parseISO } from 'date-fns/parseISO';
 import type { LocalDate, PeriodKey } from '../../common/dateTypes';
 import type { Frequency } from '../../common/models';
 import {
@@ -8,6 +9,7 @@ import {
   DAYS_PER_WEEK,
   getDateParts,
   getWeekday,
+  isLocalDate,
   toNoonDate,
   Weekday,
 } from './localDate';
@@ -47,6 +49,17 @@ export function getPeriod(frequency: Frequency, date: LocalDate): Period {
 
 export function getPeriodKey(frequency: Frequency, date: LocalDate): PeriodKey {
   return getPeriod(frequency, date).key;
+}
+
+/** Returns the first date of a day, ISO week or month, or undefined for a malformed `periodKey`. */
+export function parsePeriodKey(periodKey: PeriodKey): LocalDate | undefined {
+  if (isLocalDate(periodKey)) {
+    return periodKey;
+  }
+  const date = parseISO(`${periodKey}T12`);
+  return Number.isNaN(date.getTime())
+    ? undefined
+    : createLocalDate(date.getFullYear(), date.getMonth() + 1, date.getDate());
 }
 
 /** Lists at most `maxCount` periods that overlap `startDate` to `endDate`, newest first. */

@@ -1,11 +1,7 @@
-import { parseISO } from 'date-fns/parseISO';
-import type { LocalDate, PeriodKey } from '../../common/dateTypes';
+import type { LocalDate } from '../../common/dateTypes';
 import type { Commitment, ReviewChoice, UserData } from '../../common/models';
-import {
-  createLocalDate,
-  getWeekEndDate,
-  isLocalDate,
-} from '../date/localDate';
+import { getWeekEndDate } from '../date/localDate';
+import { parsePeriodKey } from '../date/period';
 import { findSuccessor, listActiveCommitments } from '../rule/commitments';
 import { getKeptPeriodKeys } from '../rule/evidence';
 import { groupBy } from './groupBy';
@@ -31,17 +27,6 @@ export interface CommitmentRecord {
   /** The start date of each kept period, oldest first. */
   keptDates: LocalDate[];
   decisions: DatedDecision[];
-}
-
-/** Returns the first date of a day, ISO week or month, or undefined for a malformed `periodKey`. */
-function parsePeriodKey(periodKey: PeriodKey): LocalDate | undefined {
-  if (isLocalDate(periodKey)) {
-    return periodKey;
-  }
-  const date = parseISO(`${periodKey}T12`);
-  return Number.isNaN(date.getTime())
-    ? undefined
-    : createLocalDate(date.getFullYear(), date.getMonth() + 1, date.getDate());
 }
 
 function listDecisions(reviews: RuleData['reviews']): DatedDecision[] {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Commitment } from '../../../libs/common/models';
 import { PageHeading } from '../../../libs/components/PageHeading';
 import type { Evidence } from '../../../libs/core/rule/evidence';
-import { getEvidenceLabel } from '../../../libs/localization/evidenceLabels';
 import {
   formatCommitmentDates,
   prefixFrequency,
-} from '../../../libs/localization/periodLabels';
+} from '../../../libs/localization/commitmentLabels';
+import { getEvidenceLabel } from '../../../libs/localization/evidenceLabels';
 import { useToday } from '../../../libs/providers/TodayProvider';
 
 interface CommitmentHeadingProps {

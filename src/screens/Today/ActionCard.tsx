@@ -7,7 +7,7 @@ import { Card } from '../../../libs/components/Card';
 import { createStylesHook } from '../../../libs/providers/ThemeProvider';
 import { useToday } from '../../../libs/providers/TodayProvider';
 import { useSave } from '../../../libs/providers/useSave';
-import { saveActionToggle } from '../../../libs/redux/day';
+import { saveActionToggle } from '../../../libs/redux/dailyAction';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectCommitment } from '../../../libs/redux/rule';
 import { GuideLink } from './GuideLink';

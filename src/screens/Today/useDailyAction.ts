@@ -5,7 +5,7 @@ import {
   pinDailyAction,
   selectDailyAction,
   selectIsActionPinned,
-} from '../../../libs/redux/day';
+} from '../../../libs/redux/dailyAction';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 
 /** Returns the action of `date` and pins it on first display. */

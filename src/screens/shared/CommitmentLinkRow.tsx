@@ -4,7 +4,7 @@ import { ListRow } from '../../../libs/components/ListRow';
 import {
   formatCommitmentDates,
   prefixFrequency,
-} from '../../../libs/localization/periodLabels';
+} from '../../../libs/localization/commitmentLabels';
 import { useToday } from '../../../libs/providers/TodayProvider';
 
 interface CommitmentLinkRowProps {
