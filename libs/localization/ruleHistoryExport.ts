@@ -1,11 +1,22 @@
 import type { LocalDate } from '../common/dateTypes';
-import type { Commitment, Frequency } from '../common/models';
+import type { Commitment, Frequency, ReviewChoice } from '../common/models';
 import { getDateParts, getWeekEndDate } from '../core/date/localDate';
 import { getPeriodKey } from '../core/date/period';
 import { groupBy } from '../core/export/groupBy';
-import type { CommitmentRecord } from '../core/export/ruleHistory';
+import {
+  type CommitmentRecord,
+  type DatedReview,
+  listCommitmentRecords,
+  listDatedReviews,
+  type RuleData,
+} from '../core/export/ruleHistory';
 import { formatDate } from './formatDate';
 import { i18n } from './i18n';
+
+interface DecisionLine {
+  commitmentId: string;
+  text: string;
+}
 
 const t = i18n.getFixedT(null, 'settings', 'exportFile');
 
@@ -49,16 +60,26 @@ function formatSection(heading: string, lines: string[]): string[] {
   return lines.length > 0 ? [heading, ...lines.map(line => `  ${line}`)] : [];
 }
 
-function formatRecord({
-  commitment,
-  successor,
-  keptDates,
-  decisions,
-}: CommitmentRecord): string {
-  const decisionLines = decisions.map(
-    ({ date, choice }) =>
-      `${formatDate(date, 'monthDayYear')}: ${i18n.t(`review:choice.${choice}`)}`,
-  );
+/** Each label is formatted outside the loop over decisions, because `formatDate` and `i18n.t` are slow on Hermes. */
+function listDecisionLines(reviews: DatedReview[]): DecisionLine[] {
+  const choiceLabels: Record<ReviewChoice, string> = {
+    keep: i18n.t('review:choice.keep'),
+    drop: i18n.t('review:choice.drop'),
+    replace: i18n.t('review:choice.replace'),
+  };
+  return reviews.flatMap(({ date, decisions }) => {
+    const dateLabel = formatDate(date, 'monthDayYear');
+    return decisions.map(({ commitmentId, choice }) => ({
+      commitmentId,
+      text: `${dateLabel}: ${choiceLabels[choice]}`,
+    }));
+  });
+}
+
+function formatRecord(
+  { commitment, successor, keptDates }: CommitmentRecord,
+  decisionLines: DecisionLine[],
+): string {
   return [
     commitment.text,
     formatSchedule(commitment),
@@ -66,17 +87,27 @@ function formatRecord({
       t('kept'),
       formatKeptPeriods(commitment.frequency, keptDates),
     ),
-    ...formatSection(t('reviews'), decisionLines),
+    ...formatSection(
+      t('reviews'),
+      decisionLines.map(line => line.text),
+    ),
     ...formatSection(t('replacedBy'), successor ? [successor.text] : []),
   ].join('\n');
 }
 
 export function formatRuleHistoryExport(
-  records: CommitmentRecord[],
+  data: RuleData,
   today: LocalDate,
 ): string {
   const title = t('ruleHistoryTitle', {
     date: formatDate(today, 'monthDayYear'),
   });
-  return `${[title, ...records.map(formatRecord)].join('\n\n')}\n`;
+  const linesByCommitment = groupBy(
+    listDecisionLines(listDatedReviews(data.reviews)),
+    line => line.commitmentId,
+  );
+  const recordTexts = listCommitmentRecords(data).map(record =>
+    formatRecord(record, linesByCommitment.get(record.commitment.id) ?? []),
+  );
+  return `${[title, ...recordTexts].join('\n\n')}\n`;
 }

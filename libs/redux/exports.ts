@@ -2,10 +2,7 @@ import { ChangeRejectedError } from '../common/changeRejectedError';
 import type { LocalDate } from '../common/dateTypes';
 import type { CollectionKey, UserData } from '../common/models';
 import { formatJournalExport } from '../core/export/journalExport';
-import {
-  listCommitmentRecords,
-  RULE_HISTORY_KEYS,
-} from '../core/export/ruleHistory';
+import { RULE_HISTORY_KEYS } from '../core/export/ruleHistory';
 import { replaceLoneSurrogates } from '../core/export/surrogates';
 import { getFallbackEntryTitles } from '../localization/exportLabels';
 import { formatRuleHistoryExport } from '../localization/ruleHistoryExport';
@@ -52,7 +49,9 @@ export function exportJournal(): AppThunk {
 }
 
 export function exportRuleHistory(): AppThunk {
-  return shareTextFile('rule-history', RULE_HISTORY_KEYS, (data, today) =>
-    formatRuleHistoryExport(listCommitmentRecords(data), today),
+  return shareTextFile(
+    'rule-history',
+    RULE_HISTORY_KEYS,
+    formatRuleHistoryExport,
   );
 }

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../common/dateTypes';
-import type { Commitment, ReviewChoice, UserData } from '../../common/models';
+import type { Commitment, ReviewDecision, UserData } from '../../common/models';
 import { getWeekEndDate } from '../date/localDate';
 import { parsePeriodKey } from '../date/period';
 import { findSuccessor, listActiveCommitments } from '../rule/commitments';
@@ -14,9 +14,8 @@ export const RULE_HISTORY_KEYS = [
 
 export type RuleData = Pick<UserData, (typeof RULE_HISTORY_KEYS)[number]>;
 
-export interface DatedDecision {
-  commitmentId: string;
-  choice: ReviewChoice;
+export interface DatedReview {
+  decisions: ReviewDecision[];
   /** The Sunday to which the review belongs. */
   date: LocalDate;
 }
@@ -26,33 +25,26 @@ export interface CommitmentRecord {
   successor?: Commitment;
   /** The start date of each kept period, oldest first. */
   keptDates: LocalDate[];
-  decisions: DatedDecision[];
 }
 
-function listDecisions(reviews: RuleData['reviews']): DatedDecision[] {
+/** Omits a review with a malformed `weekKey`. */
+export function listDatedReviews(reviews: RuleData['reviews']): DatedReview[] {
   return reviews.flatMap(({ weekKey, decisions }) => {
     const weekStartDate = parsePeriodKey(weekKey);
-    if (!weekStartDate) {
-      return [];
-    }
-    const date = getWeekEndDate(weekStartDate);
-    return decisions.map(decision => ({ ...decision, date }));
+    return weekStartDate
+      ? { decisions, date: getWeekEndDate(weekStartDate) }
+      : [];
   });
 }
 
-/** Lists the whole record of each commitment, the active ones first. */
+/** Lists the record of each commitment, the active ones first. */
 export function listCommitmentRecords({
   commitments,
   checkins,
-  reviews,
 }: RuleData): CommitmentRecord[] {
   const checkInsByCommitment = groupBy(
     checkins,
     checkIn => checkIn.commitmentId,
-  );
-  const decisionsByCommitment = groupBy(
-    listDecisions(reviews),
-    decision => decision.commitmentId,
   );
   return [
     ...listActiveCommitments(commitments),
@@ -68,6 +60,5 @@ export function listCommitmentRecords({
     ]
       .flatMap(periodKey => parsePeriodKey(periodKey) ?? [])
       .sort(),
-    decisions: decisionsByCommitment.get(commitment.id) ?? [],
   }));
 }
