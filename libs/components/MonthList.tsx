@@ -37,7 +37,7 @@ export function MonthList<Item>({
   ...listProps
 }: MonthListProps<Item>): ReactNode {
   function getGroupKey(index: number): string | undefined {
-    return index in items
+    return index >= 0 && index < items.length
       ? getDate(items[index]).slice(0, GROUP_KEY_LENGTHS[titleDateStyle])
       : undefined;
   }

@@ -117,6 +117,13 @@ export function listDayTags(day: LiturgicalDay): string[] {
   );
 }
 
+/** Returns the rank of a Sunday. For a weekday, returns the first that applies of penance, Mass obligation and rank. */
+export function getPrimaryDayTag(day: LiturgicalDay): string | null {
+  return isSunday(day)
+    ? getRankTag(day)
+    : (getPenanceTag(day) ?? getObligationTag(day) ?? getRankTag(day));
+}
+
 export function getOptionalMemorialsLabel(day: LiturgicalDay): string | null {
   if (day.optionalMemorials.length === 0) {
     return null;

@@ -2,6 +2,7 @@ import type { LocalDate } from '../common/dateTypes';
 import type { Frequency } from '../common/models';
 import { getWeekEndDate } from '../core/date/localDate';
 import { getPeriodKey, type Period } from '../core/date/period';
+import { EDITABLE_PERIOD_COUNT } from '../core/rule/evidence';
 import { formatDate } from './formatDate';
 import { i18n } from './i18n';
 
@@ -60,7 +61,7 @@ export function getPeriodCellLabel(
         ? getEditablePeriodName(frequency, periodIndex)
         : formatDate(startDate, 'shortWeekday');
     case 'weekly':
-      return periodIndex === 0 || periodIndex === 1
+      return periodIndex !== undefined && periodIndex < EDITABLE_PERIOD_COUNT
         ? getEditablePeriodName(frequency, periodIndex)
         : formatDate(startDate, 'shortMonthDay');
     case 'monthly':

@@ -1,13 +1,24 @@
+import type { LocalDate } from '../../common/dateTypes';
 import type { Frequency } from '../../common/models';
 import { addDays, DAYS_PER_WEEK } from '../date/localDate';
+import { getMonthStart } from '../date/monthGrid';
 import { getPeriod, type Period } from '../date/period';
 import { type Evidence, WINDOW_PERIOD_COUNTS } from './evidence';
 
-const MAX_PERIOD_DAY_COUNTS: Record<Frequency, number> = {
-  daily: 1,
-  weekly: DAYS_PER_WEEK,
-  monthly: 31,
-};
+function addPeriods(
+  frequency: Frequency,
+  startDate: LocalDate,
+  periodCount: number,
+): LocalDate {
+  switch (frequency) {
+    case 'daily':
+      return addDays(startDate, periodCount);
+    case 'weekly':
+      return addDays(startDate, periodCount * DAYS_PER_WEEK);
+    case 'monthly':
+      return getMonthStart(startDate, periodCount);
+  }
+}
 
 /** Lists the future periods that will complete the evidence window of a new commitment, oldest first. */
 export function listUpcomingPeriods({
@@ -17,9 +28,6 @@ export function listUpcomingPeriods({
   const [{ startDate }] = periods;
   const length = WINDOW_PERIOD_COUNTS[frequency] - periods.length;
   return Array.from({ length }, (_, index) =>
-    getPeriod(
-      frequency,
-      addDays(startDate, (index + 1) * MAX_PERIOD_DAY_COUNTS[frequency]),
-    ),
+    getPeriod(frequency, addPeriods(frequency, startDate, index + 1)),
   );
 }

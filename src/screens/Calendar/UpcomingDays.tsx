@@ -10,9 +10,11 @@ import { ListCard } from '../../../libs/components/ListCard';
 import { ListRow } from '../../../libs/components/ListRow';
 import { Section } from '../../../libs/components/Section';
 import { countDaysBetween } from '../../../libs/core/date/localDate';
-import { isSunday } from '../../../libs/core/liturgy/dayPredicates';
 import { listUpcomingDays } from '../../../libs/core/liturgy/upcomingDays';
-import { getDayTitle, listDayTags } from '../../../libs/localization/dayLabels';
+import {
+  getDayTitle,
+  getPrimaryDayTag,
+} from '../../../libs/localization/dayLabels';
 import { formatDate } from '../../../libs/localization/formatDate';
 import { useTheme } from '../../../libs/providers/ThemeProvider';
 import { useToday } from '../../../libs/providers/TodayProvider';
@@ -24,9 +26,8 @@ interface UpcomingDaysProps {
   onSelect: (date: LocalDate) => void;
 }
 
-/** Joins the date with one tag: the obligation or fast of a weekday, and otherwise the rank. */
 function getDaySummary(day: LiturgicalDay): string {
-  const tag = listDayTags(day).at(isSunday(day) ? 0 : -1);
+  const tag = getPrimaryDayTag(day);
   return `${formatDate(day.date, 'shortWeekdayMonthDay')} · ${tag}`;
 }
 

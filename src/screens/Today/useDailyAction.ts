@@ -16,7 +16,8 @@ export function useDailyAction(date: LocalDate): DailyAction {
 
   useEffect(() => {
     if (!isPinned) {
-      // A failure loses no input and shows no toast. The next check-in or Done writes the record again.
+      // A failure shows no toast. `dailyAction` is a dependency so that the next check-in,
+      // which recomputes it, retries the write.
       dispatch(pinDailyAction(date)).catch(() => undefined);
     }
   }, [dispatch, date, isPinned, dailyAction]);
