@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { STANDARD_PHONE } from './e2e/fixtures';
 import { findChromiumPath } from './scripts/chromium';
 
 export default defineConfig({
@@ -12,7 +13,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     baseURL: process.env.PREVIEW_URL,
-    viewport: { width: 390, height: 844 },
+    viewport: STANDARD_PHONE.viewport,
     locale: 'en-US',
     actionTimeout: 15_000,
     launchOptions: { executablePath: findChromiumPath() },

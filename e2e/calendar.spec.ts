@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
+import { openCalendar } from './calendarSteps';
 import { openApp, pressControl, SMALL_PHONE, test } from './fixtures';
-import { openCalendar } from './states/calendarStates';
 
 test.use(SMALL_PHONE);
 

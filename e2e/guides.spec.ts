@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { openApp, pressControl, test } from './fixtures';
-import { addExamenToRule, openGuide, openSection } from './states/guideStates';
+import { addExamenToRule, openGuide, openSection } from './guideSteps';
 
 const scenario = 'few-weeks';
 

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { openApp, pressControl, test } from './fixtures';
-import { chooseRule } from './states/onboardingStates';
+import { chooseRule } from './onboardingSteps';
 
 test('acceptance check 1: Continue needs three commitments', async ({
   page,

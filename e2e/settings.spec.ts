@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { openApp, pressControl, test } from './fixtures';
+import { chooseRule } from './onboardingSteps';
 import {
   chooseBackupFile,
   openSettings,
   typeDeleteConfirmation,
 } from './settingsSteps';
-import { chooseRule } from './states/onboardingStates';
 
 async function downloadFile(page: Page, buttonName: string | RegExp) {
   const [download] = await Promise.all([

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FakeStorage } from './fakes/fakeStorage';
 import { renderApp } from './renderApp';
 
@@ -8,17 +8,9 @@ export function renderJournal(options?: RenderOptions) {
   return renderApp({ initialTab: 'Journal', ...options });
 }
 
-/** Replaces the text of a field in one change event, as a paste does. */
-export function setFieldText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 /** Relaunches on a copy of `storage` taken before the unmount, so no later write of the old App counts. */
-export function killAndRelaunchApp(
-  storage: FakeStorage,
-  options?: RenderOptions,
-) {
+export function killAndRelaunchApp(storage: FakeStorage) {
   const storageCopy = new FakeStorage(Object.fromEntries(storage.values));
   screen.unmount();
-  return renderJournal({ ...options, storage: storageCopy });
+  return renderJournal({ storage: storageCopy });
 }

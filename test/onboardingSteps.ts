@@ -1,11 +1,9 @@
-import type { userEvent } from '@testing-library/react-native';
 import { getButton, getCheckbox, getRadio } from './queries';
+import type { User } from './renderApp';
 
-type User = ReturnType<typeof userEvent.setup>;
-
-export async function openRuleBuilder(user: User, lifeStageLabel = 'Father') {
+export async function openRuleBuilder(user: User) {
   await user.press(getButton('Begin'));
-  await user.press(getRadio(new RegExp(`^${lifeStageLabel}`)));
+  await user.press(getRadio(/^Father/));
   await user.press(getButton('Next'));
 }
 

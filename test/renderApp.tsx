@@ -6,6 +6,9 @@ import {
   createFakeServices,
   type FakeServiceOptions,
 } from './fakes/fakeServices';
+import { getTab } from './queries';
+
+export type User = ReturnType<typeof userEvent.setup>;
 
 interface RenderAppOptions extends FakeServiceOptions {
   initialTab?: keyof TabParamList;
@@ -41,7 +44,7 @@ export async function renderApp({
     render(<App services={services} />);
     await advanceTime();
     if (initialTab) {
-      await user.press(screen.getByRole('tab', { name: initialTab }));
+      await user.press(getTab(initialTab));
     }
   }
 

@@ -1,16 +1,5 @@
-import { screen, type userEvent, within } from '@testing-library/react-native';
-import { getButton } from './queries';
-
-type User = ReturnType<typeof userEvent.setup>;
-
-export async function pressButtons(
-  user: User,
-  ...names: Array<string | RegExp>
-) {
-  for (const name of names) {
-    await user.press(getButton(name));
-  }
-}
+import { screen, within } from '@testing-library/react-native';
+import type { User } from './renderApp';
 
 export function pressReviewChoice(
   user: User,

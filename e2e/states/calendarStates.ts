@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
+import { openCalendar } from '../calendarSteps';
 import { pressControl } from '../fixtures';
 import type { ScreenState } from './screenState';
 
 const scenario = 'few-weeks';
-
-export function openCalendar(page: Page) {
-  return pressControl(page, 'button', 'Calendar');
-}
 
 async function openCalendarDay(page: Page, label: RegExp) {
   await openCalendar(page);

@@ -1,27 +1,14 @@
 import type { Page } from '@playwright/test';
 import { pressControl } from '../fixtures';
+import {
+  addExamenToRule,
+  openGuide,
+  openGuidesTab,
+  openSection,
+} from '../guideSteps';
 import type { ScreenState } from './screenState';
 
 const scenario = 'few-weeks';
-
-function openGuidesTab(page: Page) {
-  return pressControl(page, 'tab', 'Guides');
-}
-
-export async function openGuide(page: Page, title: string) {
-  await openGuidesTab(page);
-  await pressControl(page, 'button', new RegExp(`^${title},`));
-}
-
-export async function openSection(page: Page, heading: string) {
-  await pressControl(page, 'button', 'Contents');
-  await pressControl(page, 'button', heading);
-}
-
-export async function addExamenToRule(page: Page) {
-  await openGuide(page, 'The examen');
-  await pressControl(page, 'button', 'Add to my rule');
-}
 
 async function openGuideAtSources(page: Page, title: string) {
   await openGuide(page, title);

@@ -3,7 +3,6 @@ import {
   buildCommitment,
   buildUserData,
 } from '../../test/builders';
-import { FakeStorage } from '../../test/fakes/fakeStorage';
 import backupVersion1 from '../../test/fixtures/backupVersion1.json';
 import { loadStore } from '../../test/loadStore';
 import { matchRejection } from '../../test/rejections';
@@ -134,9 +133,7 @@ describe.each([
   },
 ])('the $name export', ({ exportFile, keys }) => {
   it.each(keys)('is rejected while %s is unreadable', async key => {
-    const storage = new FakeStorage(buildUserData());
-    storage.unreadableKeys.add(key);
-    const { store } = await loadStore({ storage });
+    const { store } = await loadStore({ unreadableKeys: [key] });
 
     await expect(store.dispatch(exportFile())).rejects.toEqual(
       matchRejection('exportIncomplete'),

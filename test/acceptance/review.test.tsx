@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildRule } from '../builders';
 import { getButton, getTab } from '../queries';
 import { renderApp } from '../renderApp';
-import { pressButtons, pressReviewChoice } from '../ruleSteps';
+import { pressReviewChoice } from '../ruleSteps';
+import { pressButtons } from '../steps';
 
 async function enterReviewDecisions(commitmentCount: number) {
   const { user } = await renderApp({

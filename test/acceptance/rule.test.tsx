@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildRule } from '../builders';
 import { renderApp } from '../renderApp';
-import { pressButtons } from '../ruleSteps';
+import { pressButtons } from '../steps';
 
 describe('acceptance check 6: the minimum commitment count', () => {
   it('refuses to archive one of 3 active commitments, with the limit message', async () => {

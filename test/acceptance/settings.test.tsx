@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openRuleBuilder, toggleOptions } from '../onboardingSteps';
 import { getButton, getTab } from '../queries';
-import { openSettings, TWO_ENTRIES } from '../settingsSteps';
+import { confirmDeletion, openSettings, TWO_ENTRIES } from '../settingsSteps';
 
 const options = { data: { journal: TWO_ENTRIES } };
 
@@ -27,9 +27,7 @@ describe('acceptance check 11: deleting all data', () => {
   it('returns to onboarding with an empty journal after DELETE', async () => {
     const { user } = await openSettings(options);
 
-    await user.press(getButton('Delete all data'));
-    await user.type(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
-    await user.press(getButton('Delete everything'));
+    await confirmDeletion(user);
     await openRuleBuilder(user);
     await toggleOptions(user, ['Morning offering', 'Examen', 'Phone away']);
     await user.press(getButton('Continue'));

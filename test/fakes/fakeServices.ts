@@ -11,6 +11,8 @@ export interface FakeServiceOptions {
   /** Collections that replace those of `buildUserData` in the default storage. A string is stored as it is. */
   data?: object;
   storage?: FakeStorage;
+  /** Keys whose read from `storage` rejects. */
+  unreadableKeys?: string[];
   clock?: FakeClock;
   countryCode?: string;
 }
@@ -19,9 +21,11 @@ export function createFakeServices({
   date = DEFAULT_DATE,
   data,
   storage = new FakeStorage(buildUserData(data)),
+  unreadableKeys = [],
   clock = new FakeClock(`${date}T12:00:00Z`),
   countryCode = 'US',
 }: FakeServiceOptions = {}) {
+  unreadableKeys.forEach(key => storage.unreadableKeys.add(key));
   return {
     storage,
     clock,

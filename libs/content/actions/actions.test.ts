@@ -1,12 +1,12 @@
 import * as v from 'valibot';
+import { FEASTS } from '../../../test/feasts';
 import { ACTION_POOLS } from '../../common/content';
 import { SEASONS } from '../../common/liturgy';
 import { LIFE_STAGES } from '../../common/models';
-import { FEASTS } from '../calendar';
 import { GUIDES } from '../guides';
 import { ACTIONS } from '.';
 
-const ActionSchema = v.pipe(
+const actionSchema = v.pipe(
   v.strictObject({
     id: v.pipe(v.string(), v.regex(/^[a-z]+-\d{2,3}$/)),
     text: v.pipe(
@@ -41,7 +41,7 @@ const MIN_WEEKDAY_POOL_SIZES = {
 
 describe('ACTIONS', () => {
   it('matches the schema', () => {
-    const { issues = [] } = v.safeParse(v.array(ActionSchema), ACTIONS);
+    const { issues = [] } = v.safeParse(v.array(actionSchema), ACTIONS);
 
     expect(
       issues.map(issue => `${v.getDotPath(issue)}: ${issue.message}`),

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { FEASTS } from '../../../test/feasts';
 import { ANCHORS, FeastId, PRECEDENCES } from '../../common/calendarData';
 import {
   CALENDAR_REGIONS,
@@ -9,7 +10,7 @@ import {
 import { createLocalDate, getDateParts } from '../../core/date/localDate';
 import { getCalendarYear } from '../../core/liturgy/calendarYear';
 import { isInCalendar } from '../../core/liturgy/schedule';
-import { FEASTS, FEASTS_BY_MONTH, FIXED_SOLEMNITIES, REGION_RULES } from '.';
+import { FEASTS_BY_MONTH, FIXED_SOLEMNITIES, REGION_RULES } from '.';
 
 const MAX_TITLE_LENGTH = 44;
 const COMMON_YEAR = 2027;

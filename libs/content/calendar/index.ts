@@ -39,9 +39,4 @@ export const FEASTS_BY_MONTH = [
   december,
 ] as readonly (readonly FixedFeast[])[];
 
-export const FEASTS: readonly Feast[] = MOVABLE_FEASTS.concat(
-  FIXED_SOLEMNITIES,
-  ...FEASTS_BY_MONTH,
-);
-
 export const REGION_RULES = regions as Record<CalendarRegion, RegionRules>;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { FEASTS } from '../calendar';
+import { FEASTS } from '../../../test/feasts';
 import { DAILY_TEXTS } from '.';
 
 const MAX_SCRIPTURE_LENGTH = 150;

@@ -8,7 +8,7 @@ import {
 import { LIFE_STAGES } from '../../common/models';
 import { GUIDES } from '.';
 
-const TextSchema = v.pipe(
+const textSchema = v.pipe(
   v.string(),
   v.regex(/^\S+( \S+)*$/, 'text must be non-empty, trimmed and single-spaced'),
   v.regex(
@@ -29,27 +29,27 @@ function createListSchema(itemSchema, getKey = item => item) {
   );
 }
 
-const StagesSchema = createListSchema(v.picklist(LIFE_STAGES));
+const stagesSchema = createListSchema(v.picklist(LIFE_STAGES));
 const restrictionEntries = {
-  stages: v.optional(StagesSchema),
+  stages: v.optional(stagesSchema),
   requiresChildren: v.optional(v.boolean()),
 };
 
-const PrayerSchema = v.strictObject({
-  title: TextSchema,
-  text: TextSchema,
-  attribution: TextSchema,
+const prayerSchema = v.strictObject({
+  title: textSchema,
+  text: textSchema,
+  attribution: textSchema,
 });
 
-const SectionSchema = v.pipe(
+const sectionSchema = v.pipe(
   v.strictObject({
     ...restrictionEntries,
-    heading: TextSchema,
+    heading: textSchema,
     authority: v.optional(v.picklist(GUIDE_AUTHORITIES)),
-    body: v.optional(TextSchema),
-    steps: v.optional(createListSchema(TextSchema)),
-    items: v.optional(createListSchema(TextSchema)),
-    prayers: v.optional(createListSchema(PrayerSchema, prayer => prayer.title)),
+    body: v.optional(textSchema),
+    steps: v.optional(createListSchema(textSchema)),
+    items: v.optional(createListSchema(textSchema)),
+    prayers: v.optional(createListSchema(prayerSchema, prayer => prayer.title)),
     mysterySet: v.optional(v.picklist(MYSTERY_SETS)),
   }),
   v.check(
@@ -59,23 +59,23 @@ const SectionSchema = v.pipe(
   ),
 );
 
-const SourceSchema = v.strictObject({
+const sourceSchema = v.strictObject({
   ...restrictionEntries,
-  title: TextSchema,
-  reference: TextSchema,
+  title: textSchema,
+  reference: textSchema,
 });
 
-const GuideSchema = v.strictObject({
+const guideSchema = v.strictObject({
   id: v.pipe(v.string(), v.slug()),
-  title: TextSchema,
-  summary: TextSchema,
+  title: textSchema,
+  summary: textSchema,
   icon: v.string(),
   category: v.picklist(GUIDE_CATEGORIES),
-  stages: StagesSchema,
+  stages: stagesSchema,
   requiresChildren: v.boolean(),
   isSafety: v.boolean(),
-  sections: createListSchema(SectionSchema, section => section.heading),
-  sources: createListSchema(SourceSchema, source => source.title),
+  sections: createListSchema(sectionSchema, section => section.heading),
+  sources: createListSchema(sourceSchema, source => source.title),
 });
 
 function listPrayers(guide) {
@@ -84,7 +84,7 @@ function listPrayers(guide) {
 
 describe.each(GUIDES)('guide $id', guide => {
   it('matches the schema', () => {
-    const { issues = [] } = v.safeParse(GuideSchema, guide);
+    const { issues = [] } = v.safeParse(guideSchema, guide);
     expect(
       issues.map(issue => `${v.getDotPath(issue)}: ${issue.message}`),
     ).toEqual([]);

@@ -1,5 +1,5 @@
+import { FEASTS } from '../../../test/feasts';
 import { CALENDAR_REGIONS } from '../../common/liturgy';
-import { FEASTS } from '../../content/calendar';
 import { DAILY_TEXTS } from '../../content/dailyTexts';
 import { getDateParts, listDates, parseLocalDate } from '../date/localDate';
 import { getDailyText } from './dailyText';

@@ -3,7 +3,7 @@ import { emitAppState } from '../../../test/appState';
 import { buildCheckIns, buildProfile, buildRule } from '../../../test/builders';
 import { getButton, getCheckbox, getRadio } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
-import { pressButtons } from '../../../test/ruleSteps';
+import { pressButtons } from '../../../test/steps';
 
 async function openAddition(data = {}) {
   const app = await renderApp({ initialTab: 'Rule', data });

@@ -5,7 +5,7 @@ import { buildCheckIns, buildRule } from '../../../test/builders';
 import { getButton, getCheckbox, getRadio } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { buildArchivedCommitment } from '../../../test/ruleBuilders';
-import { pressButtons } from '../../../test/ruleSteps';
+import { pressButtons } from '../../../test/steps';
 
 async function openHistory(data = {}, name = /^Morning offering/) {
   const app = await renderApp({ initialTab: 'Rule', data });
@@ -59,11 +59,10 @@ describe('an active commitment', () => {
   });
 
   it('reports no miss while the check-ins are unreadable', async () => {
-    const { user, storage, relaunchApp } = await renderApp({
+    const { user } = await renderApp({
       initialTab: 'Rule',
+      unreadableKeys: ['checkins'],
     });
-    storage.unreadableKeys.add('checkins');
-    await relaunchApp();
 
     await pressButtons(user, /^Morning offering/);
 

@@ -2,15 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { saveEntry } from '../../../libs/redux/journal';
 import { buildUserData } from '../../../test/builders';
 import { AndroidLimitStorage } from '../../../test/fakes/androidLimitStorage';
-import { FakeStorage } from '../../../test/fakes/fakeStorage';
 import {
   buildLineEntry,
   buildLongDraft,
   buildLongEntry,
 } from '../../../test/journalBuilders';
-import { renderJournal, setFieldText } from '../../../test/journalSteps';
+import { renderJournal } from '../../../test/journalSteps';
 import { loadStore } from '../../../test/loadStore';
 import { getButton } from '../../../test/queries';
+import { setFieldText } from '../../../test/steps';
 
 const EMPTY_TITLE = 'No entries yet. Write one line.';
 const data = {
@@ -28,9 +28,7 @@ function listRowLabels() {
 }
 
 function renderWithUnreadableKey(key) {
-  const storage = new FakeStorage(buildUserData(data));
-  storage.unreadableKeys.add(key);
-  return renderJournal({ storage });
+  return renderJournal({ data, unreadableKeys: [key] });
 }
 
 describe('the list', () => {

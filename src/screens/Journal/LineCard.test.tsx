@@ -1,13 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { emitAppState } from '../../../test/appState';
 import { buildLineDraft, buildLineEntry } from '../../../test/journalBuilders';
-import {
-  killAndRelaunchApp,
-  renderJournal,
-  setFieldText,
-} from '../../../test/journalSteps';
+import { killAndRelaunchApp, renderJournal } from '../../../test/journalSteps';
 import { getButton } from '../../../test/queries';
 import { advanceTime } from '../../../test/renderApp';
+import { setFieldText } from '../../../test/steps';
 import { suspendNextWrite } from '../../../test/suspendNextWrite';
 
 const LABEL = 'Line for today';

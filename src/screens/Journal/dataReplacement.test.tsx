@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import backupVersion1 from '../../../test/fixtures/backupVersion1.json';
-import { renderJournal, setFieldText } from '../../../test/journalSteps';
+import { renderJournal } from '../../../test/journalSteps';
 import { getButton } from '../../../test/queries';
 import { advanceTime } from '../../../test/renderApp';
+import { chooseBackupFile, confirmDeletion } from '../../../test/settingsSteps';
+import { setFieldText } from '../../../test/steps';
 
 /** Leaves the Journal tab mounted with text that is not written yet. */
 async function openSettingsOverDraft() {
@@ -14,24 +16,17 @@ async function openSettingsOverDraft() {
 
 it('stores no pending line after "Delete all data"', async () => {
   const { user, storage } = await openSettingsOverDraft();
-  await user.press(getButton(/^Delete all data/));
-  setFieldText('Type DELETE to confirm', 'DELETE');
 
-  await user.press(getButton('Delete everything'));
-  await advanceTime(1000);
+  await confirmDeletion(user);
+  await advanceTime(5000);
 
   expect([...storage.values.keys()]).toEqual([]);
 });
 
 it('neither stores nor shows a pending line after a restore', async () => {
   const { user, storage, backupFileReader } = await openSettingsOverDraft();
-  backupFileReader.result = {
-    status: 'picked',
-    contents: JSON.stringify(backupVersion1),
-  };
   await user.press(getButton(/^Back up or restore/));
-  await user.press(getButton(/^Restore from a backup/));
-  await user.press(getButton('Choose file'));
+  await chooseBackupFile({ user, backupFileReader });
 
   await user.press(getButton('Replace and restore'));
   await advanceTime(1000);

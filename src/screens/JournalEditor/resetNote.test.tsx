@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { FakeStorage } from '../../../test/fakes/fakeStorage';
-import { renderJournal, setFieldText } from '../../../test/journalSteps';
+import { renderJournal } from '../../../test/journalSteps';
 import { getButton, getTab } from '../../../test/queries';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { setFieldText } from '../../../test/steps';
 
 async function openNote(user) {
   await user.press(getButton('Reset'));

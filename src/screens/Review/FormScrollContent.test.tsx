@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
-import { pressButtons } from '../../../test/ruleSteps';
+import { pressButtons } from '../../../test/steps';
 
 it('scrolls to the label of the focused input when the keyboard opens', async () => {
   const { user } = await renderApp();

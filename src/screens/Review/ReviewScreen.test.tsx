@@ -3,7 +3,8 @@ import { emitAppState } from '../../../test/appState';
 import { buildCheckIns, buildRule } from '../../../test/builders';
 import { getButton, getCheckbox, getRadio } from '../../../test/queries';
 import { advanceTime, renderApp } from '../../../test/renderApp';
-import { pressButtons, pressReviewChoice } from '../../../test/ruleSteps';
+import { pressReviewChoice } from '../../../test/ruleSteps';
+import { pressButtons } from '../../../test/steps';
 
 const DUPLICATE_MESSAGE = 'That is already in your rule.';
 

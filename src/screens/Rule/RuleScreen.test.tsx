@@ -8,7 +8,7 @@ import {
 } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { buildArchivedCommitment } from '../../../test/ruleBuilders';
-import { pressButtons } from '../../../test/ruleSteps';
+import { pressButtons } from '../../../test/steps';
 
 function renderRule(data = {}) {
   return renderApp({ initialTab: 'Rule', data });

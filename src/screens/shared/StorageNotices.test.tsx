@@ -12,9 +12,7 @@ import { advanceTime, renderApp } from '../../../test/renderApp';
 const CHECK_INS = buildCheckIns('offering', ['2025-07-13', '2025-07-14']);
 
 function renderWithUnreadableKey(key) {
-  const storage = new FakeStorage(buildUserData({ checkins: CHECK_INS }));
-  storage.unreadableKeys.add(key);
-  return renderApp({ storage });
+  return renderApp({ data: { checkins: CHECK_INS }, unreadableKeys: [key] });
 }
 
 describe('while the launch read is pending', () => {

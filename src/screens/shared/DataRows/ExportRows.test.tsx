@@ -1,6 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildUserData } from '../../../../test/builders';
-import { FakeStorage } from '../../../../test/fakes/fakeStorage';
 import { getButton } from '../../../../test/queries';
 import { advanceTime } from '../../../../test/renderApp';
 import { openSettings, TWO_ENTRIES } from '../../../../test/settingsSteps';
@@ -49,9 +47,7 @@ it('shares one file after a double tap', async () => {
 });
 
 it('explains why an unreadable journal is not exported', async () => {
-  const storage = new FakeStorage(buildUserData(data));
-  storage.unreadableKeys.add('journal');
-  const { user } = await openSettings({ storage });
+  const { user } = await openSettings({ data, unreadableKeys: ['journal'] });
 
   await user.press(getButton(/^Export journal/));
 

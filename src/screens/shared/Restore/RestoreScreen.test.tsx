@@ -3,22 +3,12 @@ import { FakeStorage } from '../../../../test/fakes/fakeStorage';
 import backupVersion1 from '../../../../test/fixtures/backupVersion1.json';
 import { getButton, getCheckbox } from '../../../../test/queries';
 import { renderApp } from '../../../../test/renderApp';
-import { openSettings } from '../../../../test/settingsSteps';
-
-const BACKUP_CONTENTS = JSON.stringify(backupVersion1);
-
-function buildPickedFile(contents = BACKUP_CONTENTS) {
-  return { status: 'picked', contents };
-}
-
-async function chooseFile(
-  { user, backupFileReader },
-  result = buildPickedFile(),
-) {
-  backupFileReader.result = result;
-  await user.press(getButton(/^Restore from a backup/));
-  await user.press(getButton('Choose file'));
-}
+import {
+  BACKUP_CONTENTS,
+  buildPickedFile,
+  chooseBackupFile,
+  openSettings,
+} from '../../../../test/settingsSteps';
 
 async function openBackup(options) {
   const app = await openSettings(options);
@@ -28,7 +18,7 @@ async function openBackup(options) {
 
 it('restores from onboarding and opens Today', async () => {
   const app = await renderApp({ storage: new FakeStorage() });
-  await chooseFile(app);
+  await chooseBackupFile(app);
 
   await app.user.press(getButton('Restore'));
 
@@ -38,13 +28,13 @@ it('restores from onboarding and opens Today', async () => {
 it('warns in onboarding when data outlived a lost profile', async () => {
   const app = await renderApp({ data: { profile: null } });
 
-  await chooseFile(app);
+  await chooseBackupFile(app);
 
   expect(getButton('Replace and restore')).toBeOnTheScreen();
 });
 
 it('summarizes the backup and the data that it will replace', async () => {
-  await chooseFile(await openBackup());
+  await chooseBackupFile(await openBackup());
 
   expect(screen.getByText('Made on July 1, 2025')).toBeOnTheScreen();
   expect(screen.getByText('2 journal entries')).toBeOnTheScreen();
@@ -57,7 +47,7 @@ it('summarizes the backup and the data that it will replace', async () => {
 it('writes nothing when the confirmation is cancelled', async () => {
   const app = await openBackup();
   const previousValues = new Map(app.storage.values);
-  await chooseFile(app);
+  await chooseBackupFile(app);
 
   await app.user.press(getButton('Cancel'));
 
@@ -66,7 +56,7 @@ it('writes nothing when the confirmation is cancelled', async () => {
 
 it('opens Today without the notice about the replaced data', async () => {
   const app = await openBackup({ data: { journal: '[{"id":' } });
-  await chooseFile(app);
+  await chooseBackupFile(app);
 
   await app.user.press(getButton('Replace and restore'));
 
@@ -76,7 +66,7 @@ it('opens Today without the notice about the replaced data', async () => {
 
 it('keeps the confirmation open when the write fails', async () => {
   const app = await openBackup();
-  await chooseFile(app);
+  await chooseBackupFile(app);
   app.storage.failNextWrite();
 
   await app.user.press(getButton('Replace and restore'));
@@ -114,7 +104,7 @@ it.each([
   const app = await openBackup();
   const previousValues = new Map(app.storage.values);
 
-  await chooseFile(app, result);
+  await chooseBackupFile(app, result);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(app.storage.values).toEqual(previousValues);
