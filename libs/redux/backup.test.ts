@@ -57,21 +57,32 @@ it('restores the version 1 fixture', async () => {
   );
 });
 
-it('restores a journal over the Android row limit in one write', async () => {
-  const journal = Array.from({ length: 110 }, (_, index) => ({
-    ...backupVersion1.data.journal[0],
-    id: `entry-${index}`,
-    body: 'ż'.repeat(20_000),
-  }));
-  const contents = await createBackupFile(
-    await loadStore({ data: { journal } }),
-  );
-  const storage = new AndroidLimitStorage();
+describe('a journal over the Android row limit', () => {
+  async function restoreLargeJournal(storage) {
+    const journal = Array.from({ length: 110 }, (_, index) => ({
+      ...backupVersion1.data.journal[0],
+      id: `entry-${index}`,
+      body: 'ż'.repeat(20_000),
+    }));
+    const contents = await createBackupFile(
+      await loadStore({ data: { journal } }),
+    );
+    return restoreFile(contents, storage);
+  }
 
-  const data = await restoreFile(contents, storage);
+  it('is restored whole', async () => {
+    const data = await restoreLargeJournal(new AndroidLimitStorage());
 
-  expect(data.journal).toHaveLength(110);
-  expect(storage.writeCount).toBe(1);
+    expect(data.journal).toHaveLength(110);
+  });
+
+  it('is restored in one write', async () => {
+    const storage = new AndroidLimitStorage();
+
+    await restoreLargeJournal(storage);
+
+    expect(storage.writeCount).toBe(1);
+  });
 });
 
 it('includes a draft that is not written yet', async () => {

@@ -3,6 +3,7 @@ import { loadStore } from '../../test/loadStore';
 import { ChangeRejectedError } from '../common/changeRejectedError';
 import { FREQUENCIES, REVIEW_CHOICES } from '../common/models';
 import { addDays } from '../core/date/localDate';
+import { getMonthStart } from '../core/date/monthGrid';
 import { getPeriodKey, listPeriods } from '../core/date/period';
 import { saveReview } from './review';
 import {
@@ -104,15 +105,36 @@ function assertAfterEachStep(checkInvariant) {
   return fc.assert(property, { seed: 20270109, numRuns: 60 });
 }
 
+/** Counts the kept check-ins of the last 7 days, 4 weeks or 3 months by key range, independently of `listEvidence`. */
+function countKeptCheckIns(checkIns, { id, frequency }, today) {
+  const firstDates = {
+    daily: addDays(today, -6),
+    weekly: addDays(today, -21),
+    monthly: getMonthStart(today, -2),
+  };
+  const firstKey = getPeriodKey(frequency, firstDates[frequency]);
+  const lastKey = getPeriodKey(frequency, today);
+  return checkIns.filter(
+    ({ commitmentId, periodKey, kept }) =>
+      commitmentId === id &&
+      kept &&
+      periodKey >= firstKey &&
+      periodKey <= lastKey,
+  ).length;
+}
+
 it('keeps 3 to 5 commitments active', () =>
   assertAfterEachStep(({ state }) => {
     expect([3, 4, 5]).toContain(selectActiveCommitments(state).length);
   }));
 
-it('never counts more kept periods than the window has', () =>
-  assertAfterEachStep(({ state, today }) => {
-    for (const { keptCount, periods } of selectEvidence(state, today)) {
+it('never counts more kept periods than the window has, and counts exactly the stored ones', () =>
+  assertAfterEachStep(({ state, storage, today }) => {
+    const checkIns = storage.readJson('checkins');
+    for (const evidence of selectEvidence(state, today)) {
+      const { commitment, keptCount, periods } = evidence;
       expect(keptCount).toBeLessThanOrEqual(periods.length);
+      expect(keptCount).toBe(countKeptCheckIns(checkIns, commitment, today));
     }
   }));
 

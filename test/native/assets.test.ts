@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { NEUTRAL_COLORS } from '../../libs/styles/colors';
 import { ICON_FILES } from '../../scripts/icons/iconFiles';
 import {
   ANDROID_MAIN_DIRECTORY,
@@ -11,6 +12,15 @@ import {
 } from './projectFiles';
 
 const PNG_COLOR_TYPE_RGB = 2;
+
+/** Converts a `#RRGGBB` color to the components of an asset catalog. */
+function getColorComponents(color) {
+  return {
+    red: `0x${color.slice(1, 3)}`,
+    green: `0x${color.slice(3, 5)}`,
+    blue: `0x${color.slice(5, 7)}`,
+  };
+}
 
 function readPngHeader(path) {
   const bytes = readFileSync(path);
@@ -89,8 +99,8 @@ describe('icons', () => {
 
 describe('the launch background', () => {
   it.each([
-    ['values', '#F4F5F9'],
-    ['values-night', '#0B0C0F'],
+    ['values', NEUTRAL_COLORS.light.background],
+    ['values-night', NEUTRAL_COLORS.dark.background],
   ])('in Android %s is %s', (directory, color) => {
     expect(
       readXmlElements(
@@ -105,10 +115,16 @@ describe('the launch background', () => {
   it('has a light and a dark color on iOS', () => {
     expect(readAssetContents('LaunchBackground.colorset').colors).toMatchObject(
       [
-        { color: { components: { red: '0xF4', green: '0xF5', blue: '0xF9' } } },
+        {
+          color: {
+            components: getColorComponents(NEUTRAL_COLORS.light.background),
+          },
+        },
         {
           appearances: [{ value: 'dark' }],
-          color: { components: { red: '0x0B', green: '0x0C', blue: '0x0F' } },
+          color: {
+            components: getColorComponents(NEUTRAL_COLORS.dark.background),
+          },
         },
       ],
     );

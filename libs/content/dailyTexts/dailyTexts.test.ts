@@ -16,10 +16,10 @@ const dailyTextSchema = v.strictObject({
   ),
   scriptureRef: v.pipe(
     v.string(),
-    v.regex(/^(\d )?[A-Z][a-z]+ \d+:\d+([-–]\d+)?$/),
+    v.regex(/^(\d )?[A-Z][a-z]+ \d+:\d+(-\d+)?$/),
   ),
   scriptureText: createLineSchema(MAX_SCRIPTURE_LENGTH),
-  prayer: createLineSchema(MAX_PRAYER_LENGTH),
+  prayer: v.pipe(createLineSchema(MAX_PRAYER_LENGTH), v.endsWith('Amen.')),
 });
 
 describe('daily texts', () => {

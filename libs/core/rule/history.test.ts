@@ -20,12 +20,16 @@ describe('listClosedPeriods', () => {
     ).toEqual(['2026-W53 kept', '2026-W52 notKept']);
   });
 
-  it('ignores an unchecked record and the check-in of another commitment', () => {
-    const checkIns = [
-      ...buildCheckIns('offering', ['2027-01-10'], { kept: false }),
-      ...buildCheckIns('examen', ['2027-01-10']),
-    ];
-
+  it.each([
+    [
+      'an unchecked record',
+      buildCheckIns('offering', ['2027-01-10'], { kept: false }),
+    ],
+    [
+      'the check-in of another commitment',
+      buildCheckIns('examen', ['2027-01-10']),
+    ],
+  ])('ignores %s', (_name, checkIns) => {
     expect(listOutcomes(buildCommitment(), checkIns, 1)).toEqual([
       '2027-01-10 notKept',
     ]);

@@ -42,11 +42,18 @@ describe('adding', () => {
     ).toBeOnTheScreen();
   });
 
-  it('suggests only what suits the life stage and is not in the rule', async () => {
+  it('suggests only what suits the life stage', async () => {
     await openAddition({ profile: buildProfile({ lifeStage: 'youngMan' }) });
 
     expect(screen.getByText('Get up at the first alarm')).toBeOnTheScreen();
-    expect(screen.queryByText(/wife|child|Morning offering/)).toBeNull();
+    expect(screen.queryByText(/wife|child/)).toBeNull();
+  });
+
+  it('suggests nothing that is already in the rule', async () => {
+    await openAddition();
+
+    expect(screen.getByText('Examen before bed')).toBeOnTheScreen();
+    expect(screen.queryByText(/Morning offering/)).toBeNull();
   });
 
   it('narrows the suggestions to those that contain the typed text', async () => {

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { emitAppState } from '../../../test/appState';
 import { buildCheckIns, buildRule } from '../../../test/builders';
 import { getButton, getCheckbox, getRadio } from '../../../test/queries';
-import { advanceTime, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
 import { pressReviewChoice } from '../../../test/ruleSteps';
 import { pressButtons } from '../../../test/steps';
+import { suspendNextWrite } from '../../../test/suspendNextWrite';
 
 const DUPLICATE_MESSAGE = 'That is already in your rule.';
 
@@ -174,19 +175,29 @@ describe('saving', () => {
     expect(screen.queryByText('Weekly review')).toBeNull();
   });
 
-  it('leaves Reset open when a slow write completes under it', async () => {
-    const { user, storage } = await openReview();
-    jest
-      .spyOn(storage, 'multiSet')
-      .mockImplementationOnce(
-        () => new Promise(resolve => setTimeout(resolve, 2000)),
-      );
-    await pressButtons(user, 'Save review', 'Reset');
+  describe('when a slow write completes under Reset', () => {
+    async function completeWriteUnderReset() {
+      const app = await openReview();
+      const writeStart = suspendNextWrite(app.storage);
+      await pressButtons(app.user, 'Save review', 'Reset');
+      const resumeWrite = await writeStart;
+      await act(async () => resumeWrite());
+      return app;
+    }
 
-    await advanceTime(2000);
-    await pressButtons(user, 'Done');
+    it('leaves Reset open', async () => {
+      await completeWriteUnderReset();
 
-    expect(getCheckbox(/^Morning offering/)).toBeOnTheScreen();
+      expect(screen.getByText('Breathe in')).toBeOnTheScreen();
+    });
+
+    it('returns to Today after Done', async () => {
+      const { user } = await completeWriteUnderReset();
+
+      await pressButtons(user, 'Done');
+
+      expect(getCheckbox(/^Morning offering/)).toBeOnTheScreen();
+    });
   });
 
   it('keeps the input and stores nothing when the write fails', async () => {
@@ -201,18 +212,26 @@ describe('saving', () => {
     expect(storage.readJson('reviews')).toEqual([]);
   });
 
-  it('shows the card again on Sunday 2027-01-17 after an overdue review saved on Monday 2027-01-11', async () => {
-    const { user, clock } = await openReview({}, '2027-01-11');
-    await pressButtons(user, 'Save review');
-    clock.setDate('2027-01-16');
-    await emitAppState('active');
-    expect(screen.queryByText('Weekly review')).toBeNull();
+  it.each([
+    ['hides', 'Saturday', '2027-01-16', 0],
+    ['shows', 'Sunday', '2027-01-17', 1],
+  ])(
+    '%s the card on %s %s after an overdue review saved on Monday 2027-01-11',
+    async (_verb, _weekday, date, expectedCardCount) => {
+      const { user, clock } = await openReview({}, '2027-01-11');
+      await pressButtons(user, 'Save review');
 
-    clock.setDate('2027-01-17');
-    await emitAppState('active');
+      clock.setDate(date);
+      await emitAppState('active');
 
-    expect(getButton(/^Weekly review/)).toBeOnTheScreen();
-  });
+      expect(screen.queryAllByText('Weekly review')).toHaveLength(
+        expectedCardCount,
+      );
+      expect(
+        screen.queryAllByRole('button', { name: /^Weekly review/ }),
+      ).toHaveLength(expectedCardCount);
+    },
+  );
 });
 
 describe('leaving', () => {
