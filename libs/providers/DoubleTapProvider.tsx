@@ -3,7 +3,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
   type RefObject,
-  useId,
+  useLayoutEffect,
   useRef,
 } from 'react';
 import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
@@ -12,14 +12,17 @@ import { useRequiredContext } from './useRequiredContext';
 export const DOUBLE_TAP_TIMEOUT_MS = 300;
 const DOUBLE_TAP_MAX_DISTANCE = 20;
 
-interface Tap extends Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'> {
-  controlId: string;
+type Tap = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;
+
+interface LastTap extends Tap {
+  /** The tapped control's own flag. */
+  isMountedRef: RefObject<boolean>;
 }
 
-const LastTapContext = createContext<RefObject<Tap | null> | null>(null);
+const LastTapContext = createContext<RefObject<LastTap | null> | null>(null);
 
 export function DoubleTapProvider({ children }: PropsWithChildren): ReactNode {
-  const lastTapRef = useRef<Tap>(null);
+  const lastTapRef = useRef<LastTap>(null);
   return <LastTapContext value={lastTapRef}>{children}</LastTapContext>;
 }
 
@@ -36,11 +39,18 @@ function isDoubleTap(first: Tap, second: Tap): boolean {
 
 /**
  * Returns a function that records a tap on the calling control. It returns false for the second half of a double tap
- * that began on another control, as when the first half closes a screen and uncovers a different button.
+ * whose first half removed its control, as when Done closes a screen and uncovers a different button.
  */
 export function useTapFilter(): (event?: GestureResponderEvent) => boolean {
   const lastTapRef = useRequiredContext(LastTapContext, 'DoubleTapProvider');
-  const controlId = useId();
+  const isMountedRef = useRef(false);
+
+  useLayoutEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   return event => {
     // A press from a keyboard or a screen reader has no position.
@@ -48,13 +58,9 @@ export function useTapFilter(): (event?: GestureResponderEvent) => boolean {
       return true;
     }
     const { pageX, pageY, timestamp = event.timeStamp } = event.nativeEvent;
-    const tap = { controlId, pageX, pageY, timestamp };
+    const tap = { pageX, pageY, timestamp, isMountedRef };
     const lastTap = lastTapRef.current;
-    if (
-      lastTap &&
-      lastTap.controlId !== controlId &&
-      isDoubleTap(lastTap, tap)
-    ) {
+    if (lastTap && !lastTap.isMountedRef.current && isDoubleTap(lastTap, tap)) {
       return false;
     }
     lastTapRef.current = tap;
