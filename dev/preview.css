@@ -37,6 +37,7 @@ body
 
 @media (min-width: 900px) {
   html {
+    --frame-height: min(844px, 100vh - 40px);
     display: grid;
     place-items: center;
     color-scheme: light dark;
@@ -46,7 +47,7 @@ body
   body {
     position: relative;
     width: 390px;
-    height: min(844px, 100vh - 40px);
+    height: var(--frame-height);
     margin-right: 320px;
     border-radius: 46px;
     box-shadow:
@@ -64,9 +65,11 @@ body
     transform: translateZ(0);
   }
 
-  /* A desktop browser reports no safe area, so the frame supplies a phone's. */
+  /* A desktop browser reports no safe area, so the frame supplies a phone's, measured from the window's edges. */
   body > div[style*='safe-area-inset-top'] {
-    padding: 47px 0 34px !important;
+    --frame-margin: calc((100vh - var(--frame-height)) / 2);
+    padding-top: calc(var(--frame-margin) + 47px) !important;
+    padding-bottom: calc(var(--frame-margin) + 34px) !important;
   }
 
   #controls {

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 
+/** A longer title, such as a commitment in the user's own words, would take over two lines of display type. */
+const LONG_TITLE_LENGTH = 40;
+
 interface PageHeadingProps {
   title: string;
   overline?: string;
@@ -13,6 +16,7 @@ export function PageHeading({
   overline,
   subtitle,
 }: PageHeadingProps): ReactNode {
+  const isLong = title.length > LONG_TITLE_LENGTH;
   return (
     <View style={styles.container}>
       {overline !== undefined && (
@@ -20,7 +24,11 @@ export function PageHeading({
           {overline}
         </AppText>
       )}
-      <AppText role="heading" variant="display" isScaleLimited>
+      <AppText
+        role="heading"
+        variant={isLong ? 'serifHeading' : 'display'}
+        isScaleLimited={!isLong}
+      >
         {title}
       </AppText>
       {subtitle !== undefined && (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook, useTheme } from '../providers/ThemeProvider';
+import { applyOpacity } from '../styles/colors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -119,7 +120,7 @@ const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   upcoming: {
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: colors.divider,
+    borderColor: applyOpacity(colors.controlBorder, 0.45),
   },
   label: { textAlign: 'center' },
 }));

@@ -26,7 +26,7 @@ export function TabBar({
   const styles = useStyles();
   const tabNames = state.routeNames as Array<keyof TabParamList>;
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 3) }]}>
       <View role="tablist" style={styles.tabs}>
         {tabNames.map((name, index) => {
           const isSelected = index === state.index;
