@@ -17,6 +17,7 @@ import {
   Weekday,
 } from '../libs/core/date/localDate';
 import { getPeriodKey, listPeriods } from '../libs/core/date/period';
+import { sortEntriesNewestFirst } from '../libs/core/journal/entryOrder';
 import {
   createCommitment,
   markCommitmentArchived,
@@ -155,7 +156,8 @@ function createJournal(
       });
     },
   );
-  return [...lines, ...longEntries];
+  // Oldest first, as the app stores them.
+  return sortEntriesNewestFirst([...lines, ...longEntries]).reverse();
 }
 
 /** Returns the data of a user who onboarded `dayCount` days ago and has not yet opened the app today. */

@@ -6,12 +6,8 @@ import {
   removeDraft,
   upsertDraft,
 } from '../core/journal/drafts';
-import {
-  findEntry,
-  removeEntry,
-  sortEntriesNewestFirst,
-  upsertEntry,
-} from '../core/journal/entries';
+import { findEntry, removeEntry, upsertEntry } from '../core/journal/entries';
+import { sortEntriesNewestFirst } from '../core/journal/entryOrder';
 import { commitChanges } from './commitChanges';
 import {
   draftEdited,

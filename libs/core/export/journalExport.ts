@@ -1,5 +1,5 @@
 import type { EntryKind, JournalEntry } from '../../common/models';
-import { sortEntriesNewestFirst } from '../journal/entries';
+import { sortEntriesNewestFirst } from '../journal/entryOrder';
 import { replaceLineBreaks } from '../text/text';
 
 /** Writes each entry, oldest first, as a `YYYY-MM-DD — title` line, its body and a blank line. */

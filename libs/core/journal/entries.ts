@@ -15,6 +15,7 @@ import type {
 } from '../../common/models';
 import { getTextLength, replaceLineBreaks } from '../text/text';
 import { getDraftId } from './drafts';
+import { insertEntry } from './entryOrder';
 
 export const MAX_BODY_LENGTHS: Record<EntryKind, number> = {
   line: MAX_LINE_ENTRY_LENGTH,
@@ -86,28 +87,11 @@ export function upsertEntry(
     );
   }
   const entryId = kind === 'line' ? generateId() : id;
-  return [
-    ...journal,
-    { id: entryId, date, kind, createdAt: timestamp, ...changes },
-  ];
-}
-
-function compareEntriesNewestFirst(
-  first: JournalEntry,
-  second: JournalEntry,
-): number {
-  if (first.date !== second.date) {
-    return first.date < second.date ? 1 : -1;
-  }
-  if (first.createdAt !== second.createdAt) {
-    return first.createdAt < second.createdAt ? 1 : -1;
-  }
-  return 0;
-}
-
-/** Sorts by `date`, then `createdAt`, then stored order, all descending. */
-export function sortEntriesNewestFirst(
-  journal: JournalEntry[],
-): JournalEntry[] {
-  return [...journal].reverse().sort(compareEntriesNewestFirst);
+  return insertEntry(journal, {
+    id: entryId,
+    date,
+    kind,
+    createdAt: timestamp,
+    ...changes,
+  });
 }
