@@ -68,6 +68,8 @@ test('a backup restores the journal after all data is deleted', async ({
   const { bytes } = await downloadFile(page, 'Back up');
   await pressControl(page, 'button', 'Back');
   await deleteAllData(page);
+  await expect(page.getByRole('button', { name: 'Begin' })).toBeVisible();
+  await page.reload();
 
   await chooseBackupFile(page, bytes);
   await pressControl(page, 'button', 'Restore');
