@@ -8,12 +8,14 @@ import { selectLifeStage } from './profile';
 import { selectEvidence } from './rule';
 import type { AppThunk, RootState } from './store';
 
-function selectDayRecord(
-  state: RootState,
-  date: LocalDate,
-): DayRecord | undefined {
-  return state.data.dayRecords.find(record => record.date === date);
-}
+const selectDayRecord = createSelector(
+  [
+    (state: RootState) => state.data.dayRecords,
+    (_state: RootState, date: LocalDate) => date,
+  ],
+  (dayRecords, date): DayRecord | undefined =>
+    dayRecords.find(record => record.date === date),
+);
 
 export const selectDailyAction = createSelector(
   [selectLiturgicalDay, selectLifeStage, selectEvidence, selectDayRecord],
