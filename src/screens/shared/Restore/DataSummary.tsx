@@ -4,6 +4,7 @@ import type { UserData } from '../../../../libs/common/models';
 import { IconBadge } from '../../../../libs/components/IconBadge';
 import { ListCard } from '../../../../libs/components/ListCard';
 import { ListRow } from '../../../../libs/components/ListRow';
+import { sortEntriesNewestFirst } from '../../../../libs/core/journal/entryOrder';
 import { listActiveCommitments } from '../../../../libs/core/rule/commitments';
 import { getRegionName } from '../../../../libs/localization/dayLabels';
 import { formatDate } from '../../../../libs/localization/formatDate';
@@ -17,10 +18,7 @@ export function DataSummary({ data }: { data: UserData }): ReactNode {
   const { t } = useTranslation('settings', { keyPrefix: 'restore.summary' });
   const { t: translateCommon } = useTranslation();
   const activeCount = listActiveCommitments(data.commitments).length;
-  const latestDate = data.journal
-    .map(({ date }) => date)
-    .sort()
-    .at(-1);
+  const latestDate = sortEntriesNewestFirst(data.journal).at(0)?.date;
 
   function formatCount(
     name: 'drafts' | 'archived' | 'checkIns' | 'reviews',
